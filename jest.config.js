@@ -1,0 +1,31 @@
+const { transform } = require("jest-expo/jest-preset");
+
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native.*",
+  "@react-native.*",
+  "@react-navigation",
+  "expo.*",
+  "@expo.*",
+  "@gorhom",
+  "@shopify/flash-list",
+  "lucide-react-native",
+  "p-queue",
+  "p-timeout",
+  "pretty-bytes",
+  "react-error-boundary",
+  "standard-navigation",
+  "uuid",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  watchman: false,
+  roots: ["<rootDir>/src", "<rootDir>/dev"],
+  testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
+  resolver: "react-native-reanimated/jest/resolver",
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`],
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/testFixtures/setupJest.ts"],
+  testTimeout: 30_000,
+};

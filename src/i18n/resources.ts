@@ -1,0 +1,14 @@
+import * as common from "./messages/common";
+
+/** One table for each feature. Its name here is the prefix of its keys. */
+export const messageTables = {
+  common,
+};
+
+type MessageTables = typeof messageTables;
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: { [Prefix in keyof MessageTables]: MessageTables[Prefix]["en"] } };
+  }
+}

@@ -1,0 +1,56 @@
+import type { i18n as I18n } from "i18next";
+
+import type { AppDependencies } from "@/src/dependencies";
+import { createBook } from "@/src/domain/book";
+import { resolveLanguage } from "@/src/i18n/createI18n";
+import { createFavouriteRepository } from "@/src/storage/favouriteRepository";
+import { createProgressRepository } from "@/src/storage/progressRepository";
+import { createSettingsRepository } from "@/src/storage/settingsRepository";
+import { loadSettingsStore } from "@/src/stores/settingsStore";
+import { createToastStore } from "@/src/stores/toastStore";
+
+import { createQueryClient } from "./createQueryClient";
+import type { DeviceApis } from "./deviceApis";
+import { openDatabase } from "./openDatabase";
+
+export type AppServices = Awaited<ReturnType<typeof createAppServices>>;
+
+/** Opens the stored data and wires every service. Nothing is started before the data has opened. */
+export async function createAppServices(
+  dependencies: AppDependencies,
+  device: DeviceApis,
+  i18n: I18n,
+) {
+  const settingsStore = await loadSettingsStore(createSettingsRepository(device.keyValueStorage));
+  const applyLanguage = () =>
+    i18n.changeLanguage(
+      resolveLanguage(settingsStore.getState().language, device.getLanguageCode()),
+    );
+  await applyLanguage();
+  const database = await openDatabase(device);
+
+  settingsStore.subscribe((settings, previousSettings) => {
+    if (settings.language !== previousSettings.language) void applyLanguage();
+  });
+
+  const book = createBook(dependencies.bookSource);
+  const toastStore = createToastStore();
+  const reportSaveError = (error: unknown) => {
+    console.warn("Saving user data failed", error);
+    toastStore.getState().showToast({ message: i18n.t("common.saveFailed") });
+  };
+
+  const favouriteRepository = createFavouriteRepository(database, device.getTime);
+  const progressRepository = createProgressRepository(database, device.getTime);
+
+  return {
+    book,
+    device,
+    queryClient: createQueryClient(database, reportSaveError),
+    reportSaveError,
+    settingsStore,
+    toastStore,
+    favouriteRepository,
+    progressRepository,
+  };
+}

@@ -1,0 +1,15 @@
+import { useWindowDimensions } from "react-native";
+
+export type Layout = {
+  /** A small phone, where secondary decoration gives way to content. */
+  isCompact: boolean;
+  isTablet: boolean;
+  /** There is room for a side panel. */
+  isWide: boolean;
+};
+
+export function useLayout(): Layout {
+  const { width, height } = useWindowDimensions();
+  const isTablet = Math.min(width, height) >= 600;
+  return { isCompact: width < 360 || height < 640, isTablet, isWide: isTablet && width >= 960 };
+}
