@@ -1,0 +1,127 @@
+import { groupBy, sortBy, uniqBy } from "es-toolkit";
+
+import { FORM_LABELS } from "@/src/domain/content";
+
+import type { AudioProblem, ClipInput, PronunciationRow, WordInput } from "../types";
+import {
+  convertIpaToPhonemes,
+  isVowel,
+  parseArpabet,
+  PhonemeError,
+  type Phonemes,
+} from "./phonemes";
+import { findPunctuation, findWordRanges, type Utterance } from "./utterance";
+
+const OVERRIDE_FORMS = ["", "base", ...FORM_LABELS];
+
+type LocatedWord = { range: [number, number]; entry: WordInput | null };
+
+/**
+ * Gives each word the phonemes of its dictionary entry, so that the voice says what the app shows
+ * and a homograph sounds as its token was annotated. A row of pronunciations.csv takes precedence.
+ */
+export class Pronouncer {
+  private readonly overrides = new Map<string, Phonemes>();
+  private readonly unambiguousEntries = new Map<string, WordInput>();
+  private readonly problems: AudioProblem[] = [];
+
+  constructor(overrideRows: PronunciationRow[], clips: ClipInput[]) {
+    overrideRows.forEach((row) => this.addOverride(row));
+    const wordClips = clips.filter((clip) => !clip.isExample);
+    const clipsByText = groupBy(wordClips, (clip) => clip.text.toLowerCase());
+    for (const [text, [first, ...others]] of Object.entries(clipsByText)) {
+      if (first && others.every(({ word }) => word.phonetic === first.word.phonetic)) {
+        this.unambiguousEntries.set(text, first.word);
+      }
+    }
+  }
+
+  getProblems(): AudioProblem[] {
+    return uniqBy(this.problems, (problem) => `${problem.row} ${problem.message}`);
+  }
+
+  pronounceSentence(text: string, words: WordInput[]): Utterance {
+    return this.pronounceWords(
+      text,
+      words.map((entry) => ({ range: entry.range, entry })),
+    );
+  }
+
+  pronounceClip({ text, word }: ClipInput): Utterance {
+    const [wordStart, wordEnd] = word.range;
+    // The range of a separated phrase ("look it up") covers more words than its phonetic.
+    const wordText = text.slice(wordStart, wordEnd);
+    const isSeparated = wordText.split(" ").length > word.phonetic.split(/[\s-]/).length;
+    const words = findWordRanges(text)
+      .filter(([start, end]) => isSeparated || end <= wordStart || start >= wordEnd)
+      .map((range) => this.findEntry(text, range));
+    if (!isSeparated) words.push({ range: word.range, entry: word });
+    return this.pronounceWords(text, sortBy(words, [({ range }) => range[0]]));
+  }
+
+  private findEntry(text: string, [start, end]: [number, number]): LocatedWord {
+    const ranges: [number, number][] = [
+      [start, end + 1],
+      [start, end],
+    ];
+    // The longer range finds an abbreviation with its full stop.
+    for (const range of ranges.filter((candidate) => candidate[1] <= text.length)) {
+      const entry = this.unambiguousEntries.get(text.slice(...range).toLowerCase());
+      if (entry) return { range, entry };
+    }
+    return { range: [start, end], entry: null };
+  }
+
+  private pronounceWords(text: string, words: LocatedWord[]): Utterance {
+    const utterance = words.map(({ range, entry }, index) => ({
+      text: text.slice(...range),
+      phonemes: this.getPhonemes(text.slice(...range), entry),
+      punctuation: findPunctuation(text.slice(range[1], words[index + 1]?.range[0])),
+    }));
+    return utterance.map((word, index) =>
+      word.text.toLowerCase() === "the" && isVowel(utterance[index + 1]?.phonemes?.[0]?.[0])
+        ? { ...word, phonemes: [["dh", "iy0"]] }
+        : word,
+    );
+  }
+
+  private getPhonemes(text: string, entry: WordInput | null): Phonemes[] | null {
+    const override =
+      this.overrides.get(getOverrideKey(text, entry ? (entry.formLabel ?? "base") : "")) ??
+      this.overrides.get(getOverrideKey(text, ""));
+    if (override) return [override];
+    if (!entry) return null;
+    const phonetic = entry.phoneticUs ?? entry.phonetic;
+    try {
+      return convertIpaToPhonemes(phonetic);
+    } catch (error) {
+      if (!(error instanceof PhonemeError)) throw error;
+      this.problems.push({
+        file: entry.formLabel ? "forms.csv" : "words.csv",
+        row: null,
+        message: `phonetic "${phonetic}" of "${text.toLowerCase()}": ${error.message}; correct it or add a row to pronunciations.csv`,
+      });
+      return null;
+    }
+  }
+
+  private addOverride({ row, text, form, phonemes }: PronunciationRow): void {
+    const addProblem = (message: string) =>
+      this.problems.push({ file: "pronunciations.csv", row, message });
+    const key = getOverrideKey(text, form);
+    if (!OVERRIDE_FORMS.includes(form)) {
+      addProblem(`form "${form}" must be empty or one of base, ${FORM_LABELS.join(", ")}`);
+    }
+    if (this.overrides.has(key)) addProblem(`duplicate row for text "${text}" and form "${form}"`);
+    try {
+      this.overrides.set(key, parseArpabet(phonemes));
+    } catch (error) {
+      if (!(error instanceof PhonemeError)) throw error;
+      addProblem(`phonemes "${phonemes}": ${error.message}`);
+    }
+  }
+}
+
+function getOverrideKey(text: string, form: string): string {
+  return `${text.toLowerCase()}/${form}`;
+}

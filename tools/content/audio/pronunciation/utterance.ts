@@ -1,0 +1,23 @@
+import type { Phonemes } from "./phonemes";
+
+export type UtteranceWord = {
+  text: string;
+  /** One list for each spoken word ("1.65" has four), or null to leave it to the synthesiser. */
+  phonemes: Phonemes[] | null;
+  /** The punctuation mark after the word, or an empty string. */
+  punctuation: string;
+};
+
+export type Utterance = UtteranceWord[];
+
+const WORD_PATTERN = /[\p{L}\p{N}]+(?:(?:['-]|(?<=\d)[.,:](?=\d))[\p{L}\p{N}]+)*/gu;
+
+/** For text that has no tokens: examples and transcripts. */
+export function findWordRanges(text: string): [number, number][] {
+  return [...text.matchAll(WORD_PATTERN)].map(({ index, 0: word }) => [index, index + word.length]);
+}
+
+/** Reduces the text between two words to the mark that decides the pause and the intonation. */
+export function findPunctuation(separator: string): string {
+  return /[.!?]/.exec(separator)?.[0] ?? (/[,;:()–—…]| - /.test(separator) ? "," : "");
+}

@@ -1,0 +1,32 @@
+import type { TimeRange } from "../types";
+import { findMaxLevel, getDurationMs, LEVEL_WINDOW_MS, measureLevels } from "./samples";
+
+/** One sentence or clip of either kind of voice. All ranges are offsets into `samples`. */
+export type SpeechSegment = {
+  samples: Float32Array;
+  /** What to keep: the speech, and a margin of silence for the fades. */
+  cut: TimeRange;
+  speech: TimeRange;
+  words: TimeRange[];
+};
+
+const SPEECH_DYNAMIC_RANGE_DB = 46;
+const LEADING_MARGIN_MS = 10;
+const TRAILING_MARGIN_MS = 40;
+
+/** For noise-free samples that hold one utterance. */
+export function trimSilence(samples: Float32Array, words: TimeRange[]): SpeechSegment {
+  const levels = measureLevels(samples);
+  const thresholdDb = findMaxLevel(levels) - SPEECH_DYNAMIC_RANGE_DB;
+  const startMs = levels.findIndex((level) => level > thresholdDb) * LEVEL_WINDOW_MS;
+  const endMs = (levels.findLastIndex((level) => level > thresholdDb) + 1) * LEVEL_WINDOW_MS;
+  return {
+    samples,
+    cut: {
+      startMs: Math.max(startMs - LEADING_MARGIN_MS, 0),
+      endMs: Math.min(endMs + TRAILING_MARGIN_MS, getDurationMs(samples)),
+    },
+    speech: { startMs, endMs },
+    words,
+  };
+}

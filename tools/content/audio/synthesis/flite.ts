@@ -1,0 +1,37 @@
+import path from "node:path";
+
+import { runProgram } from "../runProgram";
+import {
+  parseSegments,
+  type PhoneSegment,
+  type SynthesizedFile,
+  type SynthesizerWord,
+} from "./synthesizerWords";
+
+/** About 155 words a minute. Slower speech is less intelligible. */
+const DURATION_STRETCH = 1.266;
+
+export async function runFlite(
+  utterances: SynthesizerWord[][],
+  outputDirectory: string,
+): Promise<SynthesizedFile[]> {
+  const files: SynthesizedFile[] = [];
+  for (const [index, words] of utterances.entries()) {
+    const wavPath = path.join(outputDirectory, `flite-${index}.wav`);
+    const output = await runProgram("flite", [
+      ...["-voice", "rms", "--setf", `duration_stretch=${DURATION_STRETCH}`],
+      ...["-ssml", "-psdur", "-t", words.map(formatSsmlWord).join(" "), "-o", wavPath],
+    ]);
+    // flite prints a line for each sentence of the text, with times that restart at zero.
+    const segments: PhoneSegment[] = [];
+    for (const line of output.split("\n")) {
+      segments.push(...parseSegments(line, segments.at(-1)?.endMs));
+    }
+    files.push({ wavPath, segments });
+  }
+  return files;
+}
+
+function formatSsmlWord({ token, phonemes }: SynthesizerWord): string {
+  return phonemes ? `<phoneme ph="${phonemes.join(" ")}">${token}</phoneme>` : token;
+}

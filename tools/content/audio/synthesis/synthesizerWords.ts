@@ -1,0 +1,53 @@
+import { deburr } from "es-toolkit";
+
+import type { Phonemes } from "../pronunciation/phonemes";
+import type { Utterance } from "../pronunciation/utterance";
+import type { TimeRange } from "../types";
+
+/** `token` holds only ASCII letters, digits and `'.,:!?-`, so it is inert in Scheme and in SSML. */
+export type SynthesizerWord = { token: string; phonemes: Phonemes | null };
+
+/** A phoneme or a pause, as the synthesiser reports it. */
+export type PhoneSegment = { name: string; endMs: number };
+
+export type SynthesizedFile = { wavPath: string; segments: PhoneSegment[] };
+
+/** A word with phonemes keeps its spelling, by which the synthesisers leave function words unaccented. */
+export function getSynthesizerWords(utterance: Utterance): SynthesizerWord[] {
+  return utterance.flatMap<SynthesizerWord>(({ text, phonemes, punctuation }, wordIndex) => {
+    const mark = punctuation || (wordIndex === utterance.length - 1 ? "." : "");
+    if (phonemes === null) {
+      const token = deburr(text).replace(/[^A-Za-z0-9'.,:-]/g, "");
+      return token ? [{ token: token + mark, phonemes }] : [];
+    }
+    const spellings = text.toLowerCase().split(/[\s-]/);
+    return phonemes.map((wordPhonemes, index) => ({
+      token:
+        (spellings[index]?.replace(/[^a-z]/g, "") || "word") +
+        (index === phonemes.length - 1 ? mark : ""),
+      phonemes: wordPhonemes,
+    }));
+  });
+}
+
+/** Parses "pau:0.177 ay:0.329 …", whose numbers are end times in seconds. */
+export function parseSegments(line: string, offsetMs = 0): PhoneSegment[] {
+  return [...line.matchAll(/(\w+):([\d.]+)/g)].map(([, name = "", endSeconds]) => ({
+    name,
+    endMs: offsetMs + Math.round(Number(endSeconds) * 1000),
+  }));
+}
+
+/** Returns no ranges when a word's phonemes were left to the synthesiser, as only examples' are. */
+export function getWordRanges(utterance: Utterance, segments: PhoneSegment[]): TimeRange[] {
+  if (utterance.some(({ phonemes }) => phonemes === null)) return [];
+  const remainingPhones = segments
+    .map(({ name, endMs }, index) => ({ name, startMs: segments[index - 1]?.endMs ?? 0, endMs }))
+    .filter(({ name }) => name !== "pau");
+  return utterance.map(({ text, phonemes }) => {
+    const phones = remainingPhones.splice(0, phonemes?.flat().length);
+    const [first, last] = [phones[0], phones.at(-1)];
+    if (!first || !last) throw new Error(`the synthesiser reported no phonemes for "${text}"`);
+    return { startMs: first.startMs, endMs: last.endMs };
+  });
+}
