@@ -26,6 +26,8 @@ export function createDatabase(connection: SqlConnection): Database {
       // For `get`, the driver expects the row itself, and undefined when there is none.
       return { rows: method === "get" ? (rows[0] as unknown[]) : rows };
     },
+    // The driver reads `casing` only from its third parameter; the second is a batch callback.
+    undefined,
     { casing: "snake_case" },
   );
   // There is one connection, so an unqueued query would join whichever transaction is open.

@@ -1,6 +1,6 @@
 import type { TextStyle } from "react-native";
 
-// The fonts are embedded by app.config.ts. Chinese glyphs come from the system font.
+// The fonts are embedded by app.json. Chinese glyphs come from the system font.
 const TEXT_FONT = "Nunito";
 const PHONETIC_FONT = "Andika";
 
