@@ -14,8 +14,8 @@ export function createQueryClient(database: Database, onSaveError: (error: unkno
     mutationCache: new MutationCache({ onError: onSaveError }),
     defaultOptions: {
       // The default network mode would pause local reads and writes while the device is offline.
-      queries: { networkMode: "always", staleTime: Infinity, retry: false },
-      mutations: { networkMode: "always" },
+      queries: { networkMode: "always", staleTime: Infinity, gcTime: Infinity, retry: false },
+      mutations: { networkMode: "always", gcTime: 0 },
     },
   });
 

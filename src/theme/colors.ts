@@ -134,7 +134,7 @@ export const darkUnitColors = UNIT_HUES.map((hue): UnitColors => ({
   soft: hue[900],
   strong: hue[100],
   tint: hue[500],
-  paper: darkColors.card,
+  paper: hue[700],
   player: hue[700],
   playerTrack: hue[900],
 }));

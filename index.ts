@@ -1,0 +1,8 @@
+import { getBundledBookSource } from "@/src/data/bundledBook";
+import { registerApp } from "@/src/registerApp";
+
+registerApp({
+  // app.config.ts fails a release build that has no address.
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "",
+  bookSource: getBundledBookSource(),
+});

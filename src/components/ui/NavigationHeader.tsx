@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/src/theme/metrics";
+
+import { IconButton } from "./IconButton";
+import { Text } from "./Text";
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+};
+
+/** The header of a pushed screen. */
+export function NavigationHeader({ title, subtitle, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={ChevronLeft}
+        size={26}
+        label={t("common.back")}
+        onPress={navigation.goBack}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" isSecondary numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    padding: spacing.xs,
+    paddingRight: spacing.sm,
+  },
+  titles: { flex: 1 },
+});

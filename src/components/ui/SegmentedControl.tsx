@@ -1,0 +1,80 @@
+import { View } from "react-native";
+
+import { createThemedStyles } from "@/src/theme/createThemedStyles";
+import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Props<Value> = {
+  /** Names the group for screen readers. */
+  label: string;
+  values: readonly Value[];
+  selectedValue: Value;
+  getLabel: (value: Value) => string;
+  onChange: (value: Value) => void;
+  isFullWidth?: boolean;
+};
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  values,
+  selectedValue,
+  getLabel,
+  onChange,
+  isFullWidth,
+}: Props<Value>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isFullWidth && styles.snug]}>
+      <View style={styles.track} />
+      {values.map((value) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(value)}
+            style={styles.target}
+          >
+            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text variant="label" isSecondary={!isSelected} numberOfLines={1}>
+                {getLabel(value)}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { flexDirection: "row", paddingHorizontal: 3, flexShrink: 1 },
+  snug: { alignSelf: "flex-start", maxWidth: "100%" },
+  track: {
+    position: "absolute",
+    top: spacing.xs,
+    bottom: spacing.xs,
+    left: 0,
+    right: 0,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_TARGET,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: spacing.xs + 3,
+  },
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  selectedSegment: { backgroundColor: colors.raised },
+}));

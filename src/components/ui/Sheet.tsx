@@ -1,0 +1,94 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useRef, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles } from "@/src/theme/createThemedStyles";
+import { MOTION_DURATION_MS, radii, spacing } from "@/src/theme/metrics";
+
+const MAX_SHEET_WIDTH = 560;
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+
+type Props = {
+  /** Names the sheet for screen readers. */
+  label: string;
+  /** Called once the user has dismissed the sheet. The parent then unmounts it. */
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/**
+ * A bottom sheet that is open while it is mounted. The Modal covers the tab bar, keeps a screen
+ * reader inside the sheet, and receives Android's back button.
+ */
+export function Sheet({ label, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheet>(null);
+  const closeSheet = () => sheetRef.current?.close();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={closeSheet}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          onPress={closeSheet}
+          style={StyleSheet.absoluteFill}
+        />
+        <BottomSheet
+          ref={sheetRef}
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          animationConfigs={ANIMATION_CONFIG}
+          maxDynamicContentSize={height - insets.top - spacing.xxl}
+          backgroundComponent={null}
+          handleComponent={SheetHandle}
+          style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  sheet: {
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  handle: {
+    alignSelf: "center",
+    width: 44,
+    height: 5,
+    marginVertical: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  content: { paddingHorizontal: spacing.lg + spacing.xs },
+}));

@@ -1,0 +1,27 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useTranslation } from "react-i18next";
+
+import { ToastHost } from "@/src/components/toast/ToastHost";
+import { useTheme } from "@/src/theme/useTheme";
+
+import type { RootStackParamList } from "./routes";
+import { TabNavigator } from "./TabNavigator";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function AppNavigation() {
+  const { t } = useTranslation();
+  const { isDark, colors } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } };
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false, title: t("common.appName") }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
