@@ -72,9 +72,7 @@ async function buildClips(clips: PlannedClip[], context: BuildContext): Promise<
   const staleClips = clips.filter(({ currentRecord }) => !currentRecord);
   const builtRecords = new Map<string, ClipRecord>();
   await mapConcurrently(chunk(staleClips, CLIP_BATCH_SIZE), async (batch) => {
-    const segments = await synthesizeSpeech(
-      batch.map(({ utterance }) => ({ utterance, voice: "female" })),
-    );
+    const segments = await synthesizeSpeech(batch);
     const jobs = zip(batch, segments).map(([clip, { samples, cut }]) => ({
       clip,
       samples: extractNormalized(samples, cut),

@@ -13,6 +13,7 @@ import {
 import { Pronouncer } from "./pronunciation/pronouncer";
 import type { Utterance } from "./pronunciation/utterance";
 import { findRecordings, type Recording } from "./recordings";
+import type { SynthesisRequest } from "./synthesis/synthesizeSpeech";
 import type { AudioInput, AudioProblem, ClipInput, LessonInput, SentenceInput } from "./types";
 
 /** Raise this when a change to the tool should rebuild all audio. */
@@ -34,7 +35,7 @@ export type PlannedLesson = PlanItem<LessonRecord> & {
   sentences: PlannedSentence[];
 };
 
-export type PlannedClip = PlanItem<ClipRecord> & ClipInput & { utterance: Utterance };
+export type PlannedClip = PlanItem<ClipRecord> & ClipInput & SynthesisRequest;
 
 export type AudioPlan = {
   lessons: PlannedLesson[];
@@ -73,13 +74,15 @@ export async function planAudio(input: AudioInput): Promise<AudioPlan> {
   const previousClipsByKey = keyBy(previousClips, ({ audioKey }) => audioKey);
   for (const clip of input.clips) {
     const utterance = pronouncer.pronounceClip(clip);
+    // The male voice is the more intelligible of the two on a word in isolation.
+    const voice = clip.isExample ? "female" : "male";
     const recording = recordings.byClipKey.get(clip.audioKey);
     const item = await planItem(
-      recording?.sha256 ?? utterance,
+      recording?.sha256 ?? [utterance, voice],
       getAudioPath(clipAudioDirectory, clip.audioKey),
       previousClipsByKey[clip.audioKey],
     );
-    clips.push({ ...clip, ...item, utterance, recording });
+    clips.push({ ...clip, ...item, utterance, voice, recording });
   }
 
   const targetPaths = new Set([...lessons, ...clips].map(({ targetPath }) => targetPath));

@@ -1,3 +1,5 @@
+import { inRange } from "es-toolkit";
+
 import type { TimeRange } from "../types";
 import { findMaxLevel, getDurationMs, LEVEL_WINDOW_MS, measureLevels } from "./samples";
 
@@ -14,12 +16,18 @@ const SPEECH_DYNAMIC_RANGE_DB = 46;
 const LEADING_MARGIN_MS = 10;
 const TRAILING_MARGIN_MS = 40;
 
-/** For noise-free samples that hold one utterance. */
-export function trimSilence(samples: Float32Array, words: TimeRange[]): SpeechSegment {
+/** For noise-free samples that hold one utterance, somewhere inside `searchRange`. */
+export function trimSilence(
+  samples: Float32Array,
+  searchRange: TimeRange,
+  words: TimeRange[],
+): SpeechSegment {
   const levels = measureLevels(samples);
   const thresholdDb = findMaxLevel(levels) - SPEECH_DYNAMIC_RANGE_DB;
-  const startMs = levels.findIndex((level) => level > thresholdDb) * LEVEL_WINDOW_MS;
-  const endMs = (levels.findLastIndex((level) => level > thresholdDb) + 1) * LEVEL_WINDOW_MS;
+  const isSpeech = (level: number, index: number) =>
+    level > thresholdDb && inRange(index * LEVEL_WINDOW_MS, searchRange.startMs, searchRange.endMs);
+  const startMs = levels.findIndex(isSpeech) * LEVEL_WINDOW_MS;
+  const endMs = (levels.findLastIndex(isSpeech) + 1) * LEVEL_WINDOW_MS;
   return {
     samples,
     cut: {

@@ -7,7 +7,7 @@ import { type SpeechSegment, trimSilence } from "../signal/speechSegment";
 import type { Voice } from "../types";
 import { runFestival } from "./festival";
 import { runFlite } from "./flite";
-import { getSynthesizerWords, getWordRanges } from "./synthesizerWords";
+import { getSpokenRange, getSynthesizerWords, getWordRanges } from "./synthesizerWords";
 
 export type SynthesisRequest = { utterance: Utterance; voice: Voice };
 
@@ -26,7 +26,8 @@ export function synthesizeSpeech(requests: SynthesisRequest[]): Promise<SpeechSe
       const files = await runSynthesizer(words, directory);
       const signals = await decodeFiles(files.map(({ wavPath }) => wavPath));
       for (const [[index, { utterance }], file, samples] of zip(batch, files, signals)) {
-        segments[index] = trimSilence(samples, getWordRanges(utterance, file.segments));
+        const wordRanges = getWordRanges(utterance, file.segments);
+        segments[index] = trimSilence(samples, getSpokenRange(file.segments), wordRanges);
       }
     }
     return segments;

@@ -4,6 +4,10 @@ import type { Phonemes } from "../pronunciation/phonemes";
 import type { Utterance } from "../pronunciation/utterance";
 import type { TimeRange } from "../types";
 
+const PAUSE = "pau";
+const MAX_ANTICIPATION_MS = 30;
+const MAX_DECAY_MS = 120;
+
 /** `token` holds only ASCII letters, digits and `'.,:!?-`, so it is inert in Scheme and in SSML. */
 export type SynthesizerWord = { token: string; phonemes: Phonemes | null };
 
@@ -43,11 +47,18 @@ export function getWordRanges(utterance: Utterance, segments: PhoneSegment[]): T
   if (utterance.some(({ phonemes }) => phonemes === null)) return [];
   const remainingPhones = segments
     .map(({ name, endMs }, index) => ({ name, startMs: segments[index - 1]?.endMs ?? 0, endMs }))
-    .filter(({ name }) => name !== "pau");
+    .filter(({ name }) => name !== PAUSE);
   return utterance.map(({ text, phonemes }) => {
     const phones = remainingPhones.splice(0, phonemes?.flat().length);
     const [first, last] = [phones[0], phones.at(-1)];
     if (!first || !last) throw new Error(`the synthesiser reported no phonemes for "${text}"`);
     return { startMs: first.startMs, endMs: last.endMs };
   });
+}
+
+/** The voices hum faintly in some pauses, so a level alone does not tell where speech is. */
+export function getSpokenRange(segments: PhoneSegment[]): TimeRange {
+  const [first, last] = [segments[0], segments.findLast(({ name }) => name !== PAUSE)];
+  if (!first || !last) throw new Error("the synthesiser reported no phonemes");
+  return { startMs: first.endMs - MAX_ANTICIPATION_MS, endMs: last.endMs + MAX_DECAY_MS };
 }
