@@ -8,11 +8,7 @@ import { normalizeName, normalizeSpacing } from "./normalizeText";
 
 const DELIMITERS = [",", ";", "\t"];
 const HEADER_SEARCH_ROW_COUNT = 50;
-const CSV_OPTIONS = {
-  record_delimiter: ["\r\n", "\n", "\r"],
-  relax_column_count: true,
-  trim: true,
-};
+const CSV_OPTIONS = { relax_column_count: true, trim: true };
 
 type Header = { delimiter: string; rowIndex: number; cells: string[] };
 
@@ -23,14 +19,15 @@ export function parseTable<Definition extends TableDefinition>(
   diagnostics: Diagnostics,
 ): TableRow<Definition>[] | null {
   const { file, columns } = definition;
-  const header = findHeader(text, definition);
+  const lines = text.split(/\r\n|\r|\n/);
+  const header = findHeader(lines, definition);
   if (!header) {
     const expected = Object.keys(columns).join(", ");
     diagnostics.addError({ file, row: null }, `no header row; expected the columns ${expected}`);
     return null;
   }
   if (!validateHeader(header, definition, diagnostics)) return null;
-  const records = parseRecords(text, header.delimiter, file, diagnostics);
+  const records = parseRecords(lines, header, file, diagnostics);
   if (!records) return null;
 
   const headerNames = header.cells.map(normalizeName);
@@ -40,10 +37,10 @@ export function parseTable<Definition extends TableDefinition>(
     cellIndex: headerNames.indexOf(normalizeName(name)),
   }));
 
-  return records.flatMap((record, rowIndex) => {
+  return records.flatMap((record, index) => {
     const cells = record.map(normalizeSpacing);
-    if (rowIndex <= header.rowIndex || cells.every((cell) => cell === "")) return [];
-    const location = { file, row: rowIndex + 1 };
+    if (cells.every((cell) => cell === "")) return [];
+    const location = { file, row: header.rowIndex + index + 2 };
     const surplusCell = cells.slice(header.cells.length).find(Boolean);
     if (surplusCell) {
       diagnostics.addError(
@@ -61,16 +58,15 @@ export function parseTable<Definition extends TableDefinition>(
 }
 
 /** Finds the delimiter and the row that name the most columns. Rows above it are titles. */
-function findHeader(text: string, { columns }: TableDefinition): Header | undefined {
+function findHeader(lines: string[], { columns }: TableDefinition): Header | undefined {
   const columnNames = Object.keys(columns).map(normalizeName);
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    parse(text, {
-      ...CSV_OPTIONS,
-      delimiter,
-      to: HEADER_SEARCH_ROW_COUNT,
-      relax_quotes: true,
-      skip_records_with_error: true,
-    }).map((cells, rowIndex) => {
+  const candidates = lines.slice(0, HEADER_SEARCH_ROW_COUNT).flatMap((line, rowIndex) =>
+    DELIMITERS.map((delimiter) => {
+      const [cells = []] = parse(line, {
+        ...CSV_OPTIONS,
+        delimiter,
+        skip_records_with_error: true,
+      });
       // normalizeName would drop another delimiter, and read "words;;" as the name "words".
       const names = cells.filter((cell) => !/[,;\t]/.test(cell)).map(normalizeName);
       const matchCount = columnNames.filter((name) => names.includes(name)).length;
@@ -105,17 +101,17 @@ function validateHeader(
 }
 
 function parseRecords(
-  text: string,
-  delimiter: string,
+  lines: string[],
+  { delimiter, rowIndex }: Header,
   file: string,
   diagnostics: Diagnostics,
 ): string[][] | null {
   try {
-    return parse(text, { ...CSV_OPTIONS, delimiter });
+    return parse(lines.slice(rowIndex + 1).join("\n"), { ...CSV_OPTIONS, delimiter });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     diagnostics.addError(
-      { file, row: Number(error.records) + 1 },
+      { file, row: rowIndex + Number(error.records) + 2 },
       `invalid CSV quoting (${error.code}); a cell that contains a double quote must be in ` +
         `double quotes, with each inner double quote written twice`,
     );
