@@ -48,6 +48,16 @@ module.exports = defineConfig([
     rules: { "import/no-restricted-paths": ["error", { zones: [releaseZone] }] },
   },
   {
+    files: ["src/navigation/routes.ts"],
+    // React Navigation is typed by merging the route list into one of its interfaces.
+    rules: {
+      "@typescript-eslint/no-empty-object-type": [
+        "error",
+        { allowInterfaces: "with-single-extends" },
+      ],
+    },
+  },
+  {
     files: ["src/**"],
     rules: {
       // Metro bundles every module that a package's index re-exports.

@@ -1,0 +1,44 @@
+import { Fragment, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "@/src/components/ui/Text";
+import { isWordToken, type WordToken } from "@/src/domain/content";
+import { groupTokensBySpace } from "@/src/domain/tokenGroups";
+import { useBook } from "@/src/hooks/useBook";
+import { useLessonTextStyle } from "@/src/hooks/useLessonTextStyle";
+
+const SPACE_WIDTH_EM = 0.28;
+
+type Props = {
+  sentenceId: string;
+  renderWord: (token: WordToken) => ReactNode;
+};
+
+/** Lays words out as siblings in a wrapping row, because a nested Text takes no touches or corners. */
+export function TokenFlow({ sentenceId, renderWord }: Props) {
+  const groups = groupTokensBySpace(useBook().getTokens(sentenceId));
+  const textStyle = useLessonTextStyle().en;
+
+  return (
+    <View style={[styles.flow, { columnGap: textStyle.fontSize * SPACE_WIDTH_EM }]}>
+      {groups.map((group, groupIndex) => (
+        <View key={groupIndex} style={styles.group}>
+          {group.map((token) => (
+            <Fragment key={token.index}>
+              {isWordToken(token) ? (
+                renderWord(token)
+              ) : (
+                <Text style={textStyle}>{token.surface}</Text>
+              )}
+            </Fragment>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  flow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  group: { flexDirection: "row", alignItems: "center" },
+});
