@@ -35,6 +35,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
   logger.info({ port }, "Server started");
 
   async function stopServer() {
+    logger.info("Server stopping");
     await terminator.terminate();
     await database.$client.end();
     logger.info("Server stopped");

@@ -1,4 +1,4 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { z } from "zod";
@@ -18,10 +18,6 @@ const manifestSchema = z.object({
       });
     }),
 });
-
-export function computeSha256(bytes: Uint8Array): string {
-  return createHash("sha256").update(bytes).digest("hex");
-}
 
 /** Reads manifest.json and each `<audioKey>.mp3` that it lists, and verifies their digests. */
 export async function readAudioDirectory(directory: string): Promise<LessonAudio[]> {
@@ -46,7 +42,7 @@ async function readLessonAudio(directory: string, lesson: CatalogueLesson): Prom
   const audioPath = path.join(directory, `${lesson.audioKey}.mp3`);
   const bytes = await readFile(audioPath);
   if (bytes.byteLength === 0) throw new Error(`${audioPath} is empty.`);
-  const sha256 = computeSha256(bytes);
+  const sha256 = hash("sha256", bytes);
   if (sha256 !== lesson.sha256) {
     throw new Error(`${audioPath} has sha256 ${sha256}, but the manifest lists ${lesson.sha256}.`);
   }

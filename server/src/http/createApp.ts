@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { DrizzleQueryError, sql } from "drizzle-orm";
 import { cors } from "hono/cors";
@@ -33,11 +34,22 @@ export function createApp({ database, logger, audioCacheByteLimit }: Dependencie
     const durationMs = Math.round(performance.now() - startMs);
     logger.info({ method, path, status: context.res.status, durationMs }, "Request handled");
   });
-  app.use(cors({ allowMethods: ["GET", "HEAD"] }));
 
-  app.openapi(listLessonsRoute, async (context) =>
-    context.json(await listLessons(database), 200, { "Cache-Control": "public, max-age=60" }),
-  );
+  // cors() answers only preflights: on a GET it makes Hono copy the audio file for each request.
+  app.options("*", cors({ allowMethods: ["GET", "HEAD"] }));
+  app.use(async (context, next) => {
+    await next();
+    context.res.headers.set("Access-Control-Allow-Origin", "*");
+  });
+
+  app.openapi(listLessonsRoute, async (context) => {
+    const lessons = await listLessons(database);
+    return context.json(lessons, 200, {
+      "Cache-Control": "public, max-age=60",
+      // Without this header, etag() clones the response and hashes it as a stream.
+      ETag: `"${hash("sha256", JSON.stringify(lessons))}"`,
+    });
+  });
 
   app.openapi(getAudioRoute, async (context) => {
     const { audioKey } = context.req.valid("param");
