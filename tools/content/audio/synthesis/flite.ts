@@ -32,6 +32,8 @@ export async function runFlite(
   return files;
 }
 
-function formatSsmlWord({ token, phonemes }: SynthesizerWord): string {
-  return phonemes ? `<phoneme ph="${phonemes.join(" ")}">${token}</phoneme>` : token;
+function formatSsmlWord({ token, phonemes }: SynthesizerWord, index: number): string {
+  // flite speaks adjacent words with equal ph attributes only once, as in "maybe, maybe".
+  const padding = index % 2 === 0 ? "" : " ";
+  return phonemes ? `<phoneme ph="${padding}${phonemes.join(" ")}">${token}</phoneme>` : token;
 }
