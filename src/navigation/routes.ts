@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { PracticeSource } from "@/src/domain/practice/practiceSource";
+
 export type TabParamList = {
   Home: undefined;
   NewWords: undefined;
@@ -13,6 +15,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `sentenceId` is scrolled into view. */
   Reader: { lessonId: string; sentenceId?: string };
+  WordTest: { source: PracticeSource };
+  Spelling: { source: PracticeSource };
 };
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

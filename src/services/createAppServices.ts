@@ -3,6 +3,7 @@ import type { i18n as I18n } from "i18next";
 import type { AppDependencies } from "@/src/dependencies";
 import { createBook } from "@/src/domain/book";
 import { resolveLanguage } from "@/src/i18n/createI18n";
+import { createAttemptRepository } from "@/src/storage/attemptRepository";
 import { createFavouriteRepository } from "@/src/storage/favouriteRepository";
 import { createProgressRepository } from "@/src/storage/progressRepository";
 import { createSettingsRepository } from "@/src/storage/settingsRepository";
@@ -50,6 +51,7 @@ export async function createAppServices(
     reportSaveError,
     settingsStore,
     toastStore,
+    attemptRepository: createAttemptRepository(database, device),
     favouriteRepository,
     progressRepository,
   };
