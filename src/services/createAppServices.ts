@@ -12,7 +12,10 @@ import { createToastStore } from "@/src/stores/toastStore";
 
 import { createQueryClient } from "./createQueryClient";
 import type { DeviceApis } from "./deviceApis";
+import { createDownloadServices } from "./downloads/createDownloadServices";
 import { openDatabase } from "./openDatabase";
+import { createPlaybackServices } from "./playback/createPlaybackServices";
+import { formatNotice } from "./playback/playbackNotice";
 
 export type AppServices = Awaited<ReturnType<typeof createAppServices>>;
 
@@ -44,6 +47,17 @@ export async function createAppServices(
   const favouriteRepository = createFavouriteRepository(database, device.getTime);
   const progressRepository = createProgressRepository(database, device.getTime);
 
+  const audioDependencies = { ...dependencies, book, device, settingsStore, reportSaveError };
+  const { downloadStore, downloader, downloads } = await createDownloadServices(audioDependencies);
+  const { playerStore, lessonPlayer, wordPlayer } = createPlaybackServices({
+    ...audioDependencies,
+    downloader,
+    downloads,
+    progressRepository,
+    showNotice: (notice) =>
+      toastStore.getState().showToast({ message: formatNotice(notice, i18n) }),
+  });
+
   return {
     book,
     device,
@@ -54,5 +68,10 @@ export async function createAppServices(
     attemptRepository: createAttemptRepository(database, device),
     favouriteRepository,
     progressRepository,
+    downloadStore,
+    downloads,
+    playerStore,
+    lessonPlayer,
+    wordPlayer,
   };
 }
