@@ -7,10 +7,10 @@ type Fixtures = {
   openApp: (parameters?: Record<string, string>) => Promise<void>;
 };
 
-// Playwright requires the object pattern even in a fixture that has no dependency.
+// The servers of createBaseConfig set both variables before a worker loads this file.
 export const test = baseTest.extend<Fixtures>({
-  baseURL: async ({}, provide) => provide(getServerUrl("ORIOLE_APP_URL")),
-  apiUrl: async ({}, provide) => provide(getServerUrl("ORIOLE_API_URL")),
+  baseURL: process.env.ORIOLE_APP_URL,
+  apiUrl: process.env.ORIOLE_API_URL,
   openApp: async ({ page, apiUrl }, provide) => {
     await provide(async (parameters) => {
       await page.goto(`/?${new URLSearchParams({ apiUrl, ...parameters })}`);
@@ -19,9 +19,3 @@ export const test = baseTest.extend<Fixtures>({
 });
 
 export { expect } from "@playwright/test";
-
-function getServerUrl(variableName: string): string {
-  const url = process.env[variableName];
-  if (!url) throw new Error(`${variableName} is not set: the config must use createBaseConfig()`);
-  return url;
-}
