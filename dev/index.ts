@@ -1,9 +1,14 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getNetworkStateAsync } from "expo-network";
 import { Platform } from "react-native";
 
 import { getBundledBookSource } from "@/src/data/bundledBook";
 import { registerApp } from "@/src/registerApp";
 import { createDeviceAudioFileStore } from "@/src/services/downloads/deviceAudioFileStore";
 
+import { getAdBanner } from "./ads/getAdBanner";
+import { createFakeBilling } from "./billing/fakeBilling";
+import { getFakeBillingOptions } from "./billing/fakeBillingOptions";
 import { createBrowserAudioFileStore } from "./browser/browserAudioFileStore";
 import { loadBrowserFonts } from "./browser/loadBrowserFonts";
 import { getApiUrl } from "./getApiUrl";
@@ -15,4 +20,10 @@ registerApp({
   apiUrl: getApiUrl(),
   audioFileStore: isBrowser ? createBrowserAudioFileStore() : createDeviceAudioFileStore(),
   bookSource: getBundledBookSource(),
+  billing: createFakeBilling({
+    options: getFakeBillingOptions(),
+    storage: AsyncStorage,
+    getNetworkState: getNetworkStateAsync,
+  }),
+  AdBanner: getAdBanner(),
 });

@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { CrashBoundary } from "./components/startup/CrashBoundary";
 import { ServicesProvider } from "./components/startup/ServicesProvider";
+import { InteractionObserver } from "./components/study-time/InteractionObserver";
 import { AppNavigation } from "./navigation/AppNavigation";
 import type { AppServices } from "./services/createAppServices";
 
@@ -22,7 +23,9 @@ export function App({ i18n, loadServices }: Props) {
           <StatusBar style="auto" />
           <ServicesProvider loadServices={loadServices}>
             <CrashBoundary>
-              <AppNavigation />
+              <InteractionObserver>
+                <AppNavigation />
+              </InteractionObserver>
             </CrashBoundary>
           </ServicesProvider>
         </I18nextProvider>

@@ -1,10 +1,16 @@
 import * as common from "./messages/common";
+import * as parentalGate from "./messages/parentalGate";
 import * as playback from "./messages/playback";
+import * as progress from "./messages/progress";
+import * as unlock from "./messages/unlock";
 
 /** One table for each feature. Its name here is the prefix of its keys. */
 export const messageTables = {
   common,
+  parentalGate,
   playback,
+  progress,
+  unlock,
 };
 
 type MessageTables = typeof messageTables;

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 
 import { ToastHost } from "@/src/components/toast/ToastHost";
+import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
 import { useTheme } from "@/src/theme/useTheme";
 
 import type { RootStackParamList } from "./routes";
@@ -20,6 +21,7 @@ export function AppNavigation() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false, title: t("common.appName") }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Unlock" component={UnlockScreen} />
       </Stack.Navigator>
       <ToastHost />
     </NavigationContainer>

@@ -15,6 +15,7 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `sentenceId` is scrolled into view. */
   Reader: { lessonId: string; sentenceId?: string };
+  Unlock: undefined;
   WordTest: { source: PracticeSource };
   Spelling: { source: PracticeSource };
 };

@@ -10,12 +10,14 @@ import { createSettingsRepository } from "@/src/storage/settingsRepository";
 import { loadSettingsStore } from "@/src/stores/settingsStore";
 import { createToastStore } from "@/src/stores/toastStore";
 
+import { createPurchaseServices } from "./billing/createPurchaseServices";
 import { createQueryClient } from "./createQueryClient";
 import type { DeviceApis } from "./deviceApis";
 import { createDownloadServices } from "./downloads/createDownloadServices";
 import { openDatabase } from "./openDatabase";
 import { createPlaybackServices } from "./playback/createPlaybackServices";
 import { formatNotice } from "./playback/playbackNotice";
+import { createStudyServices } from "./study/createStudyServices";
 
 export type AppServices = Awaited<ReturnType<typeof createAppServices>>;
 
@@ -73,5 +75,8 @@ export async function createAppServices(
     playerStore,
     lessonPlayer,
     wordPlayer,
+    ...createStudyServices({ database, device, lessonPlayer, playerStore, reportSaveError }),
+    ...createPurchaseServices({ billing: dependencies.billing, settingsStore }),
+    AdBanner: dependencies.AdBanner,
   };
 }

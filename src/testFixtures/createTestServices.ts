@@ -1,5 +1,7 @@
+import { EmptyAdBanner } from "@/src/components/ads/EmptyAdBanner";
 import { getBundledBookSource } from "@/src/data/bundledBook";
 import { createI18n } from "@/src/i18n/createI18n";
+import { createUnavailableBilling } from "@/src/services/billing/unavailableBilling";
 import { createAppServices } from "@/src/services/createAppServices";
 
 import { createMemoryKeyValueStorage, openMemoryConnection } from "./memoryStorage";
@@ -34,7 +36,14 @@ export async function createTestServices({
   const audio = createAudioDouble({ platform, readUri: audioFileStore.readUri });
   const server = createAudioServerDouble(bookSource.lessons);
   const services = await createAppServices(
-    { apiUrl: "http://127.0.0.1", bookSource, audioFileStore, ...dependencies },
+    {
+      apiUrl: "http://127.0.0.1",
+      bookSource,
+      audioFileStore,
+      billing: createUnavailableBilling(),
+      AdBanner: EmptyAdBanner,
+      ...dependencies,
+    },
     await createTestDevice({ ...audio.deviceApis, ...server.deviceApis, ...device }),
     i18n,
   );

@@ -1,0 +1,37 @@
+import { chunk } from "es-toolkit";
+import { View } from "react-native";
+
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { GATE_DIGITS, type GateDigit } from "@/src/domain/parentalGate";
+import { createThemedStyles } from "@/src/theme/createThemedStyles";
+import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+
+const COLUMN_COUNT = 3;
+
+type Props = { onPressDigit: (digit: GateDigit) => void };
+
+export function Keypad({ onPressDigit }: Props) {
+  const styles = useStyles();
+  return chunk(GATE_DIGITS, COLUMN_COUNT).map((digits) => (
+    <View key={digits.join()} style={styles.row}>
+      {digits.map((digit) => (
+        <Touchable key={digit} style={styles.key} onPress={() => onPressDigit(digit)}>
+          <Text variant="title">{digit}</Text>
+        </Touchable>
+      ))}
+    </View>
+  ));
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: "row", gap: spacing.sm },
+  key: {
+    flex: 1,
+    minHeight: MIN_TOUCH_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.md,
+    backgroundColor: colors.inset,
+  },
+}));

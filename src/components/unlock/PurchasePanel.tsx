@@ -1,0 +1,61 @@
+import RotateCw from "lucide-react-native/icons/rotate-cw";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ParentalGate } from "@/src/components/parental-gate/ParentalGate";
+import { Button } from "@/src/components/ui/Button";
+import { Text } from "@/src/components/ui/Text";
+import { usePurchaseFlow, type PurchaseFlow } from "@/src/hooks/usePurchaseFlow";
+import { spacing } from "@/src/theme/metrics";
+
+import { PurchaseError } from "./PurchaseError";
+
+export function PurchasePanel() {
+  const { t } = useTranslation();
+  const flow = usePurchaseFlow();
+  const { price, pendingAction, errorReason } = flow;
+  const statusKey = getStatusKey(flow);
+
+  if (flow.isUnavailable) return <PurchaseError reason="unavailable" />;
+  return (
+    <View style={styles.panel}>
+      {errorReason ? (
+        <PurchaseError reason={errorReason} />
+      ) : (
+        <Text role="status" variant="caption" isSecondary style={styles.status}>
+          {statusKey && t(statusKey)}
+        </Text>
+      )}
+      {flow.canRetry ? (
+        <Button icon={RotateCw} label={t("common.retry")} onPress={flow.retry} />
+      ) : (
+        <Button
+          label={price === null ? t("unlock.buy") : t("unlock.buyAtPrice", { price })}
+          isBusy={pendingAction === "buy"}
+          disabled={pendingAction === "restore"}
+          onPress={flow.buy}
+        />
+      )}
+      <Button
+        variant="plain"
+        label={t("unlock.restore")}
+        isBusy={pendingAction === "restore"}
+        disabled={pendingAction === "buy"}
+        onPress={flow.restore}
+      />
+      <ParentalGate isOpen={flow.isGateOpen} onPass={flow.passGate} onCancel={flow.cancelGate} />
+    </View>
+  );
+}
+
+function getStatusKey({ pendingAction, isCancelled, isLoadingPrice, price }: PurchaseFlow) {
+  if (pendingAction) return "unlock.pending";
+  if (isCancelled) return "unlock.cancelled";
+  if (isLoadingPrice) return "unlock.loadingPrice";
+  return price === null ? "unlock.priceMissing" : null;
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: spacing.sm },
+  status: { minHeight: 19, textAlign: "center" },
+});

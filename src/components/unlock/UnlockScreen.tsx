@@ -1,0 +1,72 @@
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/src/components/ui/Button";
+import { EmptyState } from "@/src/components/ui/EmptyState";
+import { IconButton } from "@/src/components/ui/IconButton";
+import { Screen, screenStyles } from "@/src/components/ui/Screen";
+import { useBook } from "@/src/hooks/useBook";
+import { usePendingPurchaseAction } from "@/src/hooks/usePurchase";
+import { useSetting } from "@/src/hooks/useSettings";
+import type { ScreenProps } from "@/src/navigation/routes";
+import { spacing } from "@/src/theme/metrics";
+
+import { Benefits } from "./Benefits";
+import { PurchasePanel } from "./PurchasePanel";
+import { UnlockHero } from "./UnlockHero";
+
+const MAX_CONTENT_WIDTH = 480;
+
+export function UnlockScreen({ navigation }: ScreenProps<"Unlock">) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const { lessons } = useBook();
+  const isUnlocked = useSetting("unlocked");
+  // `unlocked` changes before it is saved, and changes back if saving fails.
+  const isPending = usePendingPurchaseAction() !== null;
+
+  if (isUnlocked && !isPending) {
+    return (
+      <Screen>
+        <ScrollView contentContainerStyle={styles.content}>
+          <EmptyState
+            pose="cheering"
+            title={t("unlock.successTitle")}
+            message={t("unlock.successMessage", { count: lessons.length })}
+          >
+            <Button label={t("unlock.startLearning")} onPress={navigation.goBack} />
+          </EmptyState>
+        </ScrollView>
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen>
+      <IconButton
+        icon={X}
+        size={26}
+        label={t("common.close")}
+        onPress={navigation.goBack}
+        style={styles.closeButton}
+      />
+      <ScrollView contentContainerStyle={[screenStyles.column, styles.column, styles.content]}>
+        <UnlockHero />
+        <Benefits />
+      </ScrollView>
+      <View
+        style={[screenStyles.column, styles.column, { paddingBottom: insets.bottom + spacing.md }]}
+      >
+        <PurchasePanel />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeButton: { marginLeft: spacing.xs, marginTop: spacing.xs },
+  column: { maxWidth: MAX_CONTENT_WIDTH },
+  content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,17 @@
+export const GATE_DIGITS = [1, 2, 3, 4, 5, 6, 7, 8, 9] as const;
+export type GateDigit = (typeof GATE_DIGITS)[number];
+
+const CHALLENGE_LENGTH = 4;
+
+/** The digits are distinct, so entering them in reading order never passes. */
+export function createGateChallenge(getRandom: () => number): GateDigit[] {
+  const unusedDigits: GateDigit[] = [...GATE_DIGITS];
+  return Array.from({ length: CHALLENGE_LENGTH }).flatMap(() =>
+    unusedDigits.splice(Math.floor(getRandom() * unusedDigits.length), 1),
+  );
+}
+
+/** The answer is the challenge in reverse order. */
+export function isGateAnswerCorrect(challenge: GateDigit[], answer: GateDigit[]): boolean {
+  return [...challenge].reverse().join("") === answer.join("");
+}
