@@ -3,6 +3,8 @@ import * as parentalGate from "./messages/parentalGate";
 import * as playback from "./messages/playback";
 import * as progress from "./messages/progress";
 import * as unlock from "./messages/unlock";
+import * as word from "./messages/word";
+import * as wordPopup from "./messages/wordPopup";
 
 /** One table for each feature. Its name here is the prefix of its keys. */
 export const messageTables = {
@@ -11,6 +13,8 @@ export const messageTables = {
   playback,
   progress,
   unlock,
+  word,
+  wordPopup,
 };
 
 type MessageTables = typeof messageTables;

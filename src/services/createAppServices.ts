@@ -2,9 +2,11 @@ import type { i18n as I18n } from "i18next";
 
 import type { AppDependencies } from "@/src/dependencies";
 import { createBook } from "@/src/domain/book";
+import { createDictionary } from "@/src/domain/dictionary";
 import { resolveLanguage } from "@/src/i18n/createI18n";
 import { createAttemptRepository } from "@/src/storage/attemptRepository";
 import { createFavouriteRepository } from "@/src/storage/favouriteRepository";
+import { createNewWordRepository } from "@/src/storage/newWordRepository";
 import { createProgressRepository } from "@/src/storage/progressRepository";
 import { createSettingsRepository } from "@/src/storage/settingsRepository";
 import { loadSettingsStore } from "@/src/stores/settingsStore";
@@ -62,6 +64,7 @@ export async function createAppServices(
 
   return {
     book,
+    dictionary: createDictionary(book),
     device,
     queryClient: createQueryClient(database, reportSaveError),
     reportSaveError,
@@ -69,6 +72,7 @@ export async function createAppServices(
     toastStore,
     attemptRepository: createAttemptRepository(database, device),
     favouriteRepository,
+    newWordRepository: createNewWordRepository(database, device.getTime),
     progressRepository,
     downloadStore,
     downloads,

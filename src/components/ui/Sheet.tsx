@@ -1,5 +1,10 @@
-import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useRef, type ReactNode } from "react";
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
+} from "@gorhom/bottom-sheet";
+import { createContext, use, useEffect, useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -11,11 +16,18 @@ import { MOTION_DURATION_MS, radii, spacing } from "@/src/theme/metrics";
 const MAX_SHEET_WIDTH = 560;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
+// A new `footerComponent` would remount the footer, so its content reaches it through a context.
+const FooterContext = createContext<ReactNode>(null);
+
 type Props = {
   /** Names the sheet for screen readers. */
   label: string;
   /** Called once the user has dismissed the sheet. The parent then unmounts it. */
   onClose: () => void;
+  /** Stays at the bottom while the content scrolls. */
+  footer?: ReactNode;
+  /** The content scrolls back to its top when this changes. */
+  scrollKey?: string;
   children: ReactNode;
 };
 
@@ -23,13 +35,18 @@ type Props = {
  * A bottom sheet that is open while it is mounted. The Modal covers the tab bar, keeps a screen
  * reader inside the sheet, and receives Android's back button.
  */
-export function Sheet({ label, onClose, children }: Props) {
+export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
   const closeSheet = () => sheetRef.current?.close();
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
 
   return (
     <Modal
@@ -47,25 +64,33 @@ export function Sheet({ label, onClose, children }: Props) {
           onPress={closeSheet}
           style={StyleSheet.absoluteFill}
         />
-        <BottomSheet
-          ref={sheetRef}
-          enablePanDownToClose
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          animationConfigs={ANIMATION_CONFIG}
-          maxDynamicContentSize={height - insets.top - spacing.xxl}
-          backgroundComponent={null}
-          handleComponent={SheetHandle}
-          style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
+        <FooterContext value={footer}>
+          <BottomSheet
+            ref={sheetRef}
+            enablePanDownToClose
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            animationConfigs={ANIMATION_CONFIG}
+            maxDynamicContentSize={height - insets.top - spacing.xxl}
+            backgroundComponent={null}
+            handleComponent={SheetHandle}
+            footerComponent={footer ? SheetFooter : undefined}
+            style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
+            onClose={onClose}
+          >
+            <BottomSheetScrollView ref={scrollRef} enableFooterMarginAdjustment={Boolean(footer)}>
+              <View
+                style={[
+                  styles.content,
+                  { paddingBottom: footer ? spacing.sm : insets.bottom + spacing.lg },
+                ]}
+              >
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </FooterContext>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -73,6 +98,18 @@ export function Sheet({ label, onClose, children }: Props) {
 
 function SheetHandle() {
   return <View style={useStyles().handle} />;
+}
+
+function SheetFooter(props: BottomSheetFooterProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={[styles.content, styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+        {use(FooterContext)}
+      </View>
+    </BottomSheetFooter>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -91,4 +128,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   content: { paddingHorizontal: spacing.lg + spacing.xs },
+  footer: { paddingTop: spacing.sm, backgroundColor: colors.card },
 }));

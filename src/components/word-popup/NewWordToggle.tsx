@@ -1,0 +1,33 @@
+import BookmarkMinus from "lucide-react-native/icons/bookmark-minus";
+import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/src/components/ui/Button";
+import { Text } from "@/src/components/ui/Text";
+import { useNewWordToggle } from "@/src/hooks/useNewWords";
+import { useTheme } from "@/src/theme/useTheme";
+
+type Props = { wordId: string };
+
+export function NewWordToggle({ wordId }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isNewWord, toggleNewWord, hasFailed } = useNewWordToggle(wordId);
+  const removeColors = { background: colors.brandSoft, foreground: colors.brandStrong };
+  return (
+    <>
+      {/* The sheet covers the toast that reports a failed save. */}
+      {hasFailed && (
+        <Text role="alert" variant="caption" color={colors.wrong}>
+          {t("common.saveFailed")}
+        </Text>
+      )}
+      <Button
+        label={t(isNewWord ? "wordPopup.remove" : "wordPopup.add")}
+        icon={isNewWord ? BookmarkMinus : BookmarkPlus}
+        colors={isNewWord ? removeColors : undefined}
+        onPress={toggleNewWord}
+      />
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import X from "lucide-react-native/icons/x";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+
+import { IconButton } from "@/src/components/ui/IconButton";
+import type { WordLookup } from "@/src/domain/wordLookup";
+import { useLookupHistory } from "@/src/hooks/useLookupHistory";
+import { createThemedStyles } from "@/src/theme/createThemedStyles";
+import { radii, spacing } from "@/src/theme/metrics";
+
+import { LookupPage } from "./LookupPage";
+import { WordActions } from "./WordActions";
+
+type Props = { lookup: WordLookup; onClose: () => void };
+
+/** The popup's entry as a card. It takes its content's height, and scrolls if its parent is shorter. */
+export function WordPanel({ lookup, onClose }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const history = useLookupHistory(lookup);
+  const { word } = history.entry;
+  return (
+    <View role="region" aria-label={word.text} style={styles.card}>
+      <IconButton icon={X} label={t("common.close")} onPress={onClose} style={styles.close} />
+      <ScrollView key={history.pageKey} style={styles.scroll} contentContainerStyle={styles.page}>
+        <LookupPage history={history} onClose={onClose} />
+      </ScrollView>
+      <View style={styles.actions}>
+        <WordActions word={word} onClose={onClose} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flexShrink: 1,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  close: { alignSelf: "flex-end", marginRight: spacing.xs },
+  scroll: { flexGrow: 0 },
+  page: { paddingHorizontal: spacing.xl },
+  actions: { padding: spacing.xl, paddingTop: spacing.md },
+}));

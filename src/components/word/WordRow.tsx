@@ -1,0 +1,97 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type ViewProps } from "react-native";
+
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import type { Sense, Word, WordForm } from "@/src/domain/content";
+import { createThemedStyles } from "@/src/theme/createThemedStyles";
+import { spacing } from "@/src/theme/metrics";
+
+import { Phonetic } from "./Phonetic";
+import { PronunciationButton } from "./PronunciationButton";
+import { useAccentColors } from "./useAccentColors";
+
+type Props = Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> & {
+  word: Word;
+  /** Defaults to the word's main sense. */
+  sense?: Sense;
+  /** Named under the meaning. */
+  form?: WordForm;
+  onPress: () => void;
+  /** Before the word, such as a mastery ring. */
+  leading?: ReactNode;
+  /** After the meaning, such as a date. */
+  detail?: ReactNode;
+  /** Replaces the pronunciation button. */
+  control?: ReactNode;
+};
+
+export function WordRow({
+  word,
+  sense = word, form,
+  leading,
+  detail,
+  control,
+  ...touchableProps
+}: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const accentColors = useAccentColors();
+  return (
+    <View style={styles.row}>
+      <Touchable style={styles.target} {...touchableProps}>
+        {leading}
+        <View style={styles.texts}>
+          <View style={styles.headline}>
+            <Text variant="heading" style={styles.word}>
+              {word.text}
+            </Text>
+            <Phonetic phonetic={word.phonetic} style={styles.phonetic} />
+          </View>
+          <View style={styles.subline}>
+            <Text isSecondary style={styles.meaning}>
+              {`${t(`word.partOfSpeechAbbreviations.${sense.pos}`)} ${sense.zh}`}
+            </Text>
+            {detail}
+          </View>
+          {form && (
+            <Text variant="caption" isSecondary>
+              {`${t(`word.forms.${form.label}`)} `}
+              <Text variant="label" color={accentColors.main}>{form.text}</Text>
+            </Text>
+          )}
+        </View>
+      </Touchable>
+      {control ?? <PronunciationButton audioKey={word.audioKey} text={word.text} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingRight: spacing.xs,
+    backgroundColor: colors.card,
+  },
+  target: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm + spacing.xxs,
+  },
+  texts: { flex: 1 },
+  headline: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+  word: { fontSize: 19, lineHeight: 26, flexShrink: 1 },
+  phonetic: { fontSize: 14, lineHeight: 20, flexShrink: 1 },
+  subline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  meaning: { flex: 1, fontSize: 14, lineHeight: 22 },
+}));

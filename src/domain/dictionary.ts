@@ -1,0 +1,24 @@
+import { once } from "es-toolkit";
+
+import type { Book } from "./book";
+import { createConcordance } from "./concordance";
+import { groupWordsByLetter, groupWordsByUnit } from "./dictionarySections";
+import { createWordSearch } from "./wordSearch";
+
+export type Dictionary = ReturnType<typeof createDictionary>;
+
+/** The indexes over the book's words. Each is built on first use, so start-up pays for none. */
+export function createDictionary(book: Book) {
+  const getConcordance = once(() => createConcordance(book.getAllTokens()));
+  const getWordSearch = once(() => createWordSearch(book.getWords()));
+  return {
+    getConcordance,
+    getWordSearch,
+    getLetterSections: once(() => groupWordsByLetter(book.getWords())),
+    getUnitSections: once(() => groupWordsByUnit(book, getConcordance())),
+    buildLookupIndexes(): void {
+      getConcordance();
+      getWordSearch();
+    },
+  };
+}
