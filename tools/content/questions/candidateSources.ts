@@ -3,6 +3,8 @@ import { createHash } from "node:crypto";
 import { sortBy, uniq } from "es-toolkit";
 import { distance } from "fastest-levenshtein";
 
+import type { PartOfSpeech } from "@/src/domain/content";
+
 import { isContentWord } from "../book/isContentWord";
 import type { Entry } from "../book/types";
 import { getRequired, groupByKeys } from "../collections";
@@ -14,15 +16,17 @@ export type CandidateSource = (entry: Entry) => Iterable<Entry>;
 /** Neighbours compared on each side in each sort order. It is constant, so a word's cost is too. */
 const SIMILARITY_WINDOW = 12;
 const OTHER_PART_OF_SPEECH_PENALTY = 0.15;
-const OTHER_WORD_CLASS_PENALTY = 0.3;
+const OTHER_SPELLING_SHAPE_PENALTY = 0.3;
 
-/** From the narrowest group of words that can stand beside each other, to the whole book. */
-const GROUP_KEY_FUNCTIONS: ((entry: Entry) => string)[] = [
-  (entry) => `${entry.pos} ${isContentWord(entry)} ${getSpellingShape(entry.text)}`,
-  (entry) => entry.pos,
-  (entry) => String(isContentWord(entry)),
-  () => "",
-];
+/** Where a small class of words takes distractors from when it has too few of its own. */
+const RELATED_PARTS_OF_SPEECH: Partial<Record<PartOfSpeech, PartOfSpeech>> = {
+  modal: "verb",
+  auxiliary: "verb",
+  article: "pronoun",
+  determiner: "pronoun",
+  conjunction: "preposition",
+  name: "noun",
+};
 
 /**
  * Candidates follow the word in an order given by a hash of each id. The order looks random, and a
@@ -32,7 +36,7 @@ export function createSameClassSource(entries: Entry[], seed: string): Candidate
   const shuffledEntries = sortByKey(entries, ({ id }) =>
     createHash("sha256").update(`${seed} ${id}`).digest("hex"),
   );
-  const levels = GROUP_KEY_FUNCTIONS.map((getGroupKey) => {
+  const levels = createGroupKeyFunctions(entries).map((getGroupKey) => {
     const groups = groupByKeys(shuffledEntries, (entry) => [getGroupKey(entry)]);
     return indexGroups([...groups.values()]);
   });
@@ -61,7 +65,7 @@ export function createSimilarSoundSource(entries: Entry[]): CandidateSource {
     getRelativeDistance(getPhonemes(a), getPhonemes(b)) +
     getRelativeDistance(getSpelling(a), getSpelling(b)) +
     (a.pos === b.pos ? 0 : OTHER_PART_OF_SPEECH_PENALTY) +
-    (getSpellingShape(a.text) === getSpellingShape(b.text) ? 0 : OTHER_WORD_CLASS_PENALTY);
+    (getSpellingShape(a.text) === getSpellingShape(b.text) ? 0 : OTHER_SPELLING_SHAPE_PENALTY);
 
   return function* listCandidates(entry) {
     const neighbors = orders.flatMap((positions) => {
@@ -71,6 +75,21 @@ export function createSimilarSoundSource(entries: Entry[]): CandidateSource {
     yield* sortByKey(uniq(neighbors), (neighbor) => getDissimilarity(entry, neighbor));
     yield* listFallbacks(entry);
   };
+}
+
+/** From the narrowest group of words that can stand beside each other, to the whole book. */
+function createGroupKeyFunctions(entries: Entry[]): ((entry: Entry) => string)[] {
+  const verbs = new Set(entries.filter(({ pos }) => pos === "verb").map(({ text }) => text));
+  const isVerbPhrase = ({ pos, text }: Entry) =>
+    pos === "phrase" && verbs.has(text.replace(/ .*/, ""));
+  return [
+    (entry) =>
+      [entry.pos, isContentWord(entry), isVerbPhrase(entry), getSpellingShape(entry.text)].join(),
+    (entry) => entry.pos,
+    (entry) => RELATED_PARTS_OF_SPEECH[entry.pos] ?? entry.pos,
+    (entry) => String(isContentWord(entry)),
+    () => "",
+  ];
 }
 
 /** An option that looks unlike the other three stands out. */

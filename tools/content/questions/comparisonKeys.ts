@@ -9,10 +9,14 @@ export function splitMeanings(gloss: string): string[] {
     .filter(Boolean);
 }
 
-/** Reduces IPA to its phonemes, so that stress, spacing and an optional r do not count. */
+/**
+ * Reduces IPA to what a listener can tell apart. Stress, spacing, an optional r and the ð of
+ * "clothes" do not count.
+ */
 export function getPhonemeKey(phonetic: string): string {
   return phonetic
     .replace(/\(r\)|[ˈˌ\s().-]/g, "")
+    .replaceAll("ðz", "z")
     .replaceAll("ɡ", "g")
     .replaceAll("ɛ", "e");
 }

@@ -42,14 +42,20 @@ const englishSchema = z.string().overwrite(normalizeEnglish);
 const idSchema = englishSchema.toLowerCase();
 const integerSchema = englishSchema
   // "1.000" and "1,000" are rejected: each is 1 in one locale and 1000 in another.
-  .regex(/^\d{1,9}([.,]00?)?$/, "expected an integer without a thousands separator")
+  .regex(/^\d{1,9}([.,]00?)?$/, "expected only digits, without a thousands separator")
   .transform((cell) => Number.parseInt(cell, 10));
 
 export const textColumn = defineColumn(z.string(), "");
 export const englishColumn = defineColumn(englishSchema, "");
 export const glossColumn = defineColumn(z.string().overwrite(normalizeGloss), "");
 export const phoneticColumn = defineColumn(
-  z.string().overwrite(normalizePhonetic).min(1, "expected IPA symbols"),
+  z
+    .string()
+    .overwrite(normalizePhonetic)
+    .regex(
+      /^[^?]+$/,
+      'expected IPA symbols; Excel replaces them with "?" in GBK, so save as "CSV UTF-8"',
+    ),
   "",
 );
 export const idColumn = defineColumn(idSchema, "");

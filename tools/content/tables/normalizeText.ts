@@ -2,8 +2,8 @@
 export function normalizeSpacing(text: string): string {
   return text
     .normalize("NFC")
-    .replace(/[\u00ad\u200b-\u200f\u2060\ufeff]/g, "")
-    .replace(/\s+/g, " ")
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, "")
+    .replace(/[\s\p{Cc}]+/gu, " ")
     .trim();
 }
 
@@ -15,7 +15,7 @@ export function normalizeEnglish(text: string): string {
     .replace(/(?<=[\p{L}\p{N}])（/gu, " （")
     .replace(/[‘’‚‛ʼ′´`]/g, "'")
     .replace(/[“”„‟″]/g, '"')
-    .normalize("NFKC")
+    .replace(/[！-～…ﬁﬂ]/g, (character) => character.normalize("NFKC"))
     .replace(/[‐‑−]/g, "-")
     .replaceAll("。", ".")
     .replaceAll("、", ",");

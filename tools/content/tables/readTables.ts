@@ -43,7 +43,7 @@ function readTable(
   } catch {
     return reportError(
       `the file is not valid ${decoder.encoding}. Chinese Excel saves CSV as GBK: save every ` +
-        `table as "CSV UTF-8", or save every table as GBK and pass --encoding gbk`,
+        `table as "CSV UTF-8", or save every table as GBK and pass --encoding gbk (or gb18030)`,
     );
   }
 

@@ -46,6 +46,16 @@ test("takes distractors from other parts of speech when there are too few", () =
   expect(new Set(distractors).size).toBe(3);
 });
 
+test("takes a modal's distractors from the verbs", () => {
+  const book = compileWords([createWord("can", "kæn", "modal", "能"), ...OTHER_VERBS]);
+
+  expect(getQuestion(book, "can", "zhToEn").distractors.toSorted()).toEqual([
+    "jump",
+    "run",
+    "sing",
+  ]);
+});
+
 test("offers similar words in an audio question", () => {
   const book = compileWords([
     createWord("hat", "hæt", "noun", "帽子"),
@@ -74,6 +84,12 @@ describe("words that could both be right", () => {
     ["a meaning inside another", SEE, { ...watch, zh: "看" }, {}],
     ["a shared other sense", SEE, watch, { senses: [{ ...sense, wordId: "watch", zh: "看见" }] }],
     ["homophones", SEE, createWord("sea", "ˈsiː", "verb", "海"), {}],
+    [
+      "near homophones",
+      createWord("close", "kləʊz", "verb", "关"),
+      createWord("clothes", "kləʊðz", "verb", "衣服"),
+      {},
+    ],
     [
       "American homophones",
       createWord("aunt", "ɑːnt", "verb", "姑姑", { phoneticUs: "ænt" }),

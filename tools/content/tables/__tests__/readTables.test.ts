@@ -42,6 +42,12 @@ describe("tables as editors save them", () => {
     expect(tables.sentences).toMatchObject([{ en: '"Cat!"', zh: "“猫！”" }]);
   });
 
+  test("keeps symbols and emoji in English text", () => {
+    const { tables } = readBook({ sentences: [createSentence("20 ℃, 5 m² 👩‍🔧")] });
+
+    expect(tables.sentences[0].en).toBe("20 ℃, 5 m² 👩‍🔧");
+  });
+
   test("normalises the separators of a gloss and of a list", () => {
     const { tables } = readBook({
       words: [createWord("see", "siː", "verb", "看见, 明白")],
@@ -83,6 +89,12 @@ describe("encoding", () => {
     expect(readBook({ units }).errors).toEqual([
       expect.stringMatching(/^units\.csv: .*GBK.*--encoding gbk/),
     ]);
+  });
+
+  test("reports a phonetic whose symbols were lost in GBK", () => {
+    const { errors } = readBook({ words: [createWord("cat", "k?t", "noun", "猫")] });
+
+    expect(errors).toEqual([expect.stringMatching(/row 2, column phonetic: .*GBK/)]);
   });
 
   test("reads GBK when the option names it", () => {
