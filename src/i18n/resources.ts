@@ -1,4 +1,6 @@
 import * as common from "./messages/common";
+import * as dictionary from "./messages/dictionary";
+import * as newWords from "./messages/newWords";
 import * as parentalGate from "./messages/parentalGate";
 import * as playback from "./messages/playback";
 import * as progress from "./messages/progress";
@@ -9,6 +11,8 @@ import * as wordPopup from "./messages/wordPopup";
 /** One table for each feature. Its name here is the prefix of its keys. */
 export const messageTables = {
   common,
+  dictionary,
+  newWords,
   parentalGate,
   playback,
   progress,

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 
+import { DictionaryScreen } from "@/src/components/dictionary/DictionaryScreen";
 import { HomeScreen } from "@/src/components/home/HomeScreen";
+import { NewWordsScreen } from "@/src/components/new-words/NewWordsScreen";
 
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
@@ -16,6 +18,8 @@ export function TabNavigator() {
       screenOptions={({ route }) => ({ headerShown: false, title: t(`common.tabs.${route.name}`) })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="NewWords" component={NewWordsScreen} />
+      <Tab.Screen name="Dictionary" component={DictionaryScreen} />
     </Tab.Navigator>
   );
 }

@@ -29,7 +29,8 @@ type Props = Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> &
 
 export function WordRow({
   word,
-  sense = word, form,
+  sense = word,
+  form,
   leading,
   detail,
   control,
@@ -58,7 +59,9 @@ export function WordRow({
           {form && (
             <Text variant="caption" isSecondary>
               {`${t(`word.forms.${form.label}`)} `}
-              <Text variant="label" color={accentColors.main}>{form.text}</Text>
+              <Text variant="label" color={accentColors.main}>
+                {form.text}
+              </Text>
             </Text>
           )}
         </View>

@@ -1,0 +1,45 @@
+import Bookmark from "lucide-react-native/icons/bookmark";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Icon } from "@/src/components/ui/Icon";
+import { screenStyles } from "@/src/components/ui/Screen";
+import { WordListCell } from "@/src/components/word/WordListCell";
+import { WordRow } from "@/src/components/word/WordRow";
+import { resolveLookup, type WordLookup } from "@/src/domain/wordLookup";
+import { useBook } from "@/src/hooks/useBook";
+import { useIsNewWord } from "@/src/hooks/useNewWords";
+import { useTheme } from "@/src/theme/useTheme";
+
+type Props = {
+  lookup: WordLookup;
+  isFirst: boolean;
+  isLast: boolean;
+  onOpen: (lookup: WordLookup) => void;
+};
+
+export function DictionaryRow({ lookup, isFirst, isLast, onOpen }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { word, sense, form } = resolveLookup(useBook(), lookup);
+  const isNewWord = useIsNewWord(word.id);
+  return (
+    <View style={screenStyles.column}>
+      <WordListCell isFirst={isFirst} isLast={isLast}>
+        <WordRow
+          word={word}
+          sense={sense}
+          form={form}
+          onPress={() => onOpen(lookup)}
+          detail={
+            isNewWord && (
+              <View accessible role="img" aria-label={t("dictionary.newWord")}>
+                <Icon icon={Bookmark} size={16} color={colors.newWord} fill={colors.newWord} />
+              </View>
+            )
+          }
+        />
+      </WordListCell>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { screenStyles } from "@/src/components/ui/Screen";
+import { Text } from "@/src/components/ui/Text";
+import type { DictionarySection } from "@/src/domain/dictionarySections";
+import { useBook } from "@/src/hooks/useBook";
+import { spacing } from "@/src/theme/metrics";
+import { useUnitColors } from "@/src/theme/useTheme";
+
+type Props = { section: DictionarySection };
+
+export function SectionHeader({ section }: Props) {
+  return (
+    <View style={screenStyles.column}>
+      <View style={styles.header}>
+        {section.kind === "letter" ? (
+          <Text role="heading" variant="heading" isSecondary>
+            {section.letter}
+          </Text>
+        ) : (
+          <UnitSectionTitle section={section} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function UnitSectionTitle({
+  section,
+}: {
+  section: Extract<DictionarySection, { unitNumber: number }>;
+}) {
+  const { t } = useTranslation();
+  const unit = useBook().getUnit(section.unitNumber);
+  const unitColors = useUnitColors(unit.number);
+  return (
+    <>
+      <Text variant="tag" color={unitColors.main}>
+        {`${t("common.unit", { number: unit.number })} · ${unit.title}`}
+      </Text>
+      <Text role="heading" variant="heading">
+        {`${t(`dictionary.${section.kind}`)} · ${section.lookups.length}`}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+});

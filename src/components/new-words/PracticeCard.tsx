@@ -1,0 +1,47 @@
+import type { LucideIcon } from "lucide-react-native";
+import { StyleSheet } from "react-native";
+
+import { Icon } from "@/src/components/ui/Icon";
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import type { UnitColors } from "@/src/theme/colors";
+import { radii, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
+
+type Props = {
+  icon: LucideIcon;
+  title: string;
+  description: string;
+  colors: UnitColors;
+  onPress: () => void;
+};
+
+/** Two fit in a row of `PracticeCards`. */
+export function PracticeCard({ icon, title, description, colors, onPress }: Props) {
+  const { isCompact } = useLayout();
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.card, isCompact && styles.compactCard, { backgroundColor: colors.soft }]}
+    >
+      <Icon icon={icon} size={isCompact ? 22 : 28} color={colors.strong} />
+      <Text
+        variant="heading"
+        color={colors.strong}
+        style={isCompact ? styles.compactTitle : styles.title}
+      >
+        {title}
+      </Text>
+      <Text variant="caption" color={colors.strong}>
+        {description}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: "40%", padding: spacing.lg, borderRadius: radii.card },
+  compactCard: { paddingVertical: spacing.md },
+  title: { marginTop: spacing.md },
+  compactTitle: { marginTop: spacing.xs },
+});
