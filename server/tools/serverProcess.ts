@@ -1,10 +1,12 @@
 import { spawn } from "node:child_process";
 import path from "node:path";
 import { createInterface } from "node:readline";
+import packageJson from "../package.json" with { type: "json" };
 
-/** Starts the output of `npm run build` on a free port, and resolves once it listens. */
+/** Runs the `start` script without npm and a shell, on a free port, and resolves once it listens. */
 export async function startServerProcess(databaseUrl: string) {
-  const child = spawn(process.execPath, ["dist/main.js"], {
+  const [, ...nodeArguments] = packageJson.scripts.start.split(" ");
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: path.resolve(import.meta.dirname, ".."),
     env: { ...process.env, DATABASE_URL: databaseUrl, PORT: "0", LOG_LEVEL: "info" },
     stdio: ["ignore", "pipe", "inherit"],

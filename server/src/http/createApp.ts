@@ -8,6 +8,9 @@ import { findAudioBytes, listLessons } from "../catalogue/queries.ts";
 import type { Database } from "../database/connection.ts";
 import { createErrorResponse } from "./errors.ts";
 import { getAudioRoute, getHealthRoute, listLessonsRoute } from "./routes.ts";
+import { throttleRequests } from "./throttleRequests.ts";
+
+const REQUESTS_PER_ITERATION = 2;
 
 type Dependencies = { database: Database; logger: Logger; audioCacheByteLimit: number };
 
@@ -34,6 +37,7 @@ export function createApp({ database, logger, audioCacheByteLimit }: Dependencie
     const durationMs = Math.round(performance.now() - startMs);
     logger.info({ method, path, status: context.res.status, durationMs }, "Request handled");
   });
+  app.use(throttleRequests(REQUESTS_PER_ITERATION));
 
   // cors() answers only preflights: on a GET it makes Hono copy the audio file for each request.
   app.options("*", cors({ allowMethods: ["GET", "HEAD"] }));
