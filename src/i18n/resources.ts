@@ -1,24 +1,32 @@
+import * as cloze from "./messages/cloze";
 import * as common from "./messages/common";
 import * as dictionary from "./messages/dictionary";
 import * as newWords from "./messages/newWords";
 import * as parentalGate from "./messages/parentalGate";
 import * as playback from "./messages/playback";
+import * as practice from "./messages/practice";
 import * as progress from "./messages/progress";
+import * as spelling from "./messages/spelling";
 import * as unlock from "./messages/unlock";
 import * as word from "./messages/word";
 import * as wordPopup from "./messages/wordPopup";
+import * as wordTest from "./messages/wordTest";
 
 /** One table for each feature. Its name here is the prefix of its keys. */
 export const messageTables = {
+  cloze,
   common,
   dictionary,
   newWords,
   parentalGate,
   playback,
+  practice,
   progress,
+  spelling,
   unlock,
   word,
   wordPopup,
+  wordTest,
 };
 
 type MessageTables = typeof messageTables;

@@ -2,8 +2,10 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 
+import { SpellingScreen } from "@/src/components/spelling/SpellingScreen";
 import { ToastHost } from "@/src/components/toast/ToastHost";
 import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
+import { WordTestScreen } from "@/src/components/word-test/WordTestScreen";
 import { useTheme } from "@/src/theme/useTheme";
 
 import type { RootStackParamList } from "./routes";
@@ -22,6 +24,8 @@ export function AppNavigation() {
       <Stack.Navigator screenOptions={{ headerShown: false, title: t("common.appName") }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
+        <Stack.Screen name="WordTest" component={WordTestScreen} />
+        <Stack.Screen name="Spelling" component={SpellingScreen} />
       </Stack.Navigator>
       <ToastHost />
     </NavigationContainer>

@@ -1,0 +1,68 @@
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import Animated, { FadeInDown } from "react-native-reanimated";
+
+import { Oriole } from "@/src/components/art/Oriole";
+import { Button } from "@/src/components/ui/Button";
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import { ExampleText } from "@/src/components/word/ExampleText";
+import { SpeakerIcon } from "@/src/components/word/SpeakerIcon";
+import type { Word } from "@/src/domain/content";
+import { useWordPlayer } from "@/src/hooks/usePlayer";
+import { MOTION_DURATION_MS, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
+import { useTheme } from "@/src/theme/useTheme";
+
+import { PracticeFooter } from "./PracticeFooter";
+
+type Props = {
+  word: Word;
+  /** The right option or spelling, which screen readers announce. */
+  correctText: string;
+  isCorrect: boolean;
+  isLastItem: boolean;
+  onNext: () => void;
+};
+
+/** Says whether the answer was right, and teaches the word with its example. */
+export function AnswerFeedback({ word, correctText, isCorrect, isLastItem, onNext }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { isCompact } = useLayout();
+  const { play } = useWordPlayer();
+  const announcement = isCorrect
+    ? t("practice.rightTitle")
+    : t("practice.rightAnswerIs", { answer: correctText });
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  return (
+    <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
+      <PracticeFooter>
+        <View style={styles.row}>
+          {!isCompact && <Oriole pose={isCorrect ? "singing" : "reading"} size={72} />}
+          <View style={styles.texts}>
+            <Text role="heading" variant="heading" color={isCorrect ? colors.correct : undefined}>
+              {t(isCorrect ? "practice.rightTitle" : "practice.wrongTitle")}
+            </Text>
+            <Touchable
+              aria-label={t("word.playExample", { text: `${word.exampleEn} ${word.exampleZh}` })}
+              onPress={() => void play(word.exampleAudioKey)}
+              style={styles.row}
+            >
+              <ExampleText sense={word} markColor={colors.correct} />
+              <SpeakerIcon audioKey={word.exampleAudioKey} />
+            </Touchable>
+          </View>
+        </View>
+        <Button label={t(isLastItem ? "practice.seeResults" : "practice.next")} onPress={onNext} />
+      </PracticeFooter>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { useQuery } from "@tanstack/react-query";
+import { useId } from "react";
+
+import type { PracticeSource } from "@/src/domain/practice/practiceSource";
+import { planSession, type SessionKind, type SessionPlan } from "@/src/domain/practice/sessionPlan";
+
+import { useServices } from "./useServices";
+import { useSetting } from "./useSettings";
+
+/** Drawn once for each mount, so that saving an answer does not change the session's words. */
+export function useSessionPlan(kind: SessionKind, source: PracticeSource): SessionPlan | undefined {
+  const { book, device, newWordRepository, progressRepository } = useServices();
+  const isUnlocked = useSetting("unlocked");
+
+  return useQuery({
+    queryKey: ["sessionPlan", useId(), kind, source, isUnlocked],
+    gcTime: 0,
+    throwOnError: true,
+    async queryFn() {
+      const newWords = await newWordRepository.listNewWords();
+      const progress = await progressRepository.listProgress();
+      const { getRandom } = device;
+      return planSession(kind, source, { book, newWords, progress, isUnlocked, getRandom });
+    },
+  }).data;
+}
