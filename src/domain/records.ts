@@ -30,6 +30,8 @@ export type StudySession = {
   startedAt: number;
   endedAt: number;
   seconds: number;
+  /** The part of `seconds` during which the lesson was playing. */
+  listeningSeconds: number;
 };
 
 export const ATTEMPT_KINDS = ["test", "spelling", "cloze"] as const;

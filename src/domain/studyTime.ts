@@ -13,7 +13,8 @@ export type StudyTarget = { lessonId: string | null; wordId: string | null };
 export type TimeRange = { startedAt: number; endedAt: number };
 
 /** Seconds to add to one session, and to the lesson and the word that they were spent on. */
-export type StudyIncrement = StudyTarget & TimeRange & { sessionId: string; seconds: number };
+export type StudyIncrement = StudyTarget &
+  TimeRange & { sessionId: string; seconds: number; listeningSeconds: number };
 
 export type StudyDay = { dayStart: number; seconds: number };
 

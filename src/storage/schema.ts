@@ -36,6 +36,7 @@ export const studySessions = sqliteTable(
     startedAt: integer().notNull(),
     endedAt: integer().notNull(),
     seconds: integer().notNull(),
+    listeningSeconds: integer().notNull().default(0),
   },
   (table) => [index("study_sessions_by_start").on(table.startedAt, table.seconds)],
 );

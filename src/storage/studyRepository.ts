@@ -45,13 +45,17 @@ export function createStudyRepository(database: Database) {
 }
 
 async function applyIncrement(db: QueryBuilder, increment: StudyIncrement): Promise<void> {
-  const { sessionId, lessonId, wordId, startedAt, endedAt, seconds } = increment;
+  const { sessionId, lessonId, wordId, startedAt, endedAt, seconds, listeningSeconds } = increment;
   await db
     .insert(studySessions)
-    .values({ id: sessionId, lessonId, startedAt, endedAt, seconds })
+    .values({ id: sessionId, lessonId, startedAt, endedAt, seconds, listeningSeconds })
     .onConflictDoUpdate({
       target: studySessions.id,
-      set: { endedAt, seconds: sql`${studySessions.seconds} + ${seconds}` },
+      set: {
+        endedAt,
+        seconds: sql`${studySessions.seconds} + ${seconds}`,
+        listeningSeconds: sql`${studySessions.listeningSeconds} + ${listeningSeconds}`,
+      },
     });
   if (lessonId !== null) {
     await upsertLessonProgress(db, { lessonId, time: endedAt }, (progress) => ({

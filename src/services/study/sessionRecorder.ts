@@ -16,6 +16,7 @@ type Dependencies = {
   reportSaveError: (error: unknown) => void;
 };
 
+type StudyKind = StudyTarget & { isListening: boolean };
 type OpenSession = TimeRange & { id: string; lessonId: string | null };
 
 export type SessionRecorder = ReturnType<typeof createSessionRecorder>;
@@ -37,19 +38,29 @@ export function createSessionRecorder(dependencies: Dependencies) {
     return session;
   }
 
-  function addWithinDay({ lessonId, wordId }: StudyTarget, range: TimeRange): void {
+  function addWithinDay({ lessonId, wordId, isListening }: StudyKind, range: TimeRange): void {
     const { id: sessionId, startedAt, endedAt } = extendSession(lessonId, range);
     const durationMs = remainderMs + range.endedAt - range.startedAt;
     const seconds = Math.floor(durationMs / 1000);
     remainderMs = durationMs % 1000;
     if (seconds === 0) return;
 
+    const listeningSeconds = isListening ? seconds : 0;
     const lastIncrement = unsavedIncrements.at(-1);
     if (lastIncrement?.sessionId === sessionId && lastIncrement.wordId === wordId) {
       lastIncrement.seconds += seconds;
+      lastIncrement.listeningSeconds += listeningSeconds;
       lastIncrement.endedAt = endedAt;
     } else {
-      unsavedIncrements.push({ sessionId, lessonId, wordId, startedAt, endedAt, seconds });
+      unsavedIncrements.push({
+        sessionId,
+        lessonId,
+        wordId,
+        startedAt,
+        endedAt,
+        seconds,
+        listeningSeconds,
+      });
     }
   }
 
@@ -69,8 +80,8 @@ export function createSessionRecorder(dependencies: Dependencies) {
   }
 
   return {
-    addRange(target: StudyTarget, range: TimeRange): void {
-      for (const dayRange of splitAtMidnight(range)) addWithinDay(target, dayRange);
+    addRange(kind: StudyKind, range: TimeRange): void {
+      for (const dayRange of splitAtMidnight(range)) addWithinDay(kind, dayRange);
     },
     save,
     /** Also discards the unsaved time, which would otherwise reappear after the reset. */

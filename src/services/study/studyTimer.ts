@@ -45,7 +45,7 @@ export function createStudyTimer({ recorder, getTime, getMonotonicTime }: Depend
       const lessonId = playingLessonId ?? activity?.lessonId ?? null;
       const startedAt = getTime() - elapsedMs;
       recorder.addRange(
-        { lessonId, wordId: activity?.wordId ?? null },
+        { lessonId, wordId: activity?.wordId ?? null, isListening: playingLessonId !== null },
         { startedAt, endedAt: startedAt + studiedMs },
       );
     }

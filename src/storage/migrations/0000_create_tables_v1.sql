@@ -27,7 +27,8 @@ CREATE TABLE `study_sessions` (
 	`lesson_id` text,
 	`started_at` integer NOT NULL,
 	`ended_at` integer NOT NULL,
-	`seconds` integer NOT NULL
+	`seconds` integer NOT NULL,
+	`listening_seconds` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `study_sessions_by_start` ON `study_sessions` (`started_at`,`seconds`);--> statement-breakpoint
