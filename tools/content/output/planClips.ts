@@ -9,7 +9,7 @@ export type EntryAudioKeys = { headword: string; forms: string[]; examples: stri
 
 export type ClipPlan = { clips: ClipInput[]; audioKeys: Map<Entry, EntryAudioKeys> };
 
-/** Lists the dictionary's clips, with keys such as word_go, form_go_went and example_trip_verb. */
+/** Lists the dictionary's clips, with keys such as word_go, form_go_went and sense_trip_noun. */
 export function planClips(entries: Entry[]): ClipPlan {
   const clipsByKey = new Map<string, ClipInput>();
 
@@ -40,7 +40,7 @@ export function planClips(entries: Entry[]): ClipPlan {
         addWordClip(["form", entry.id, text], { entry, formIndex }),
       ),
       examples: entry.senses.map(({ key, exampleEn, exampleRange, exampleFormIndex }) =>
-        addClip(["example", entry.id, key ?? ""], {
+        addClip(key === null ? ["example", entry.id] : ["sense", entry.id, key], {
           text: exampleEn,
           isExample: true,
           word: createWordInput({ entry, formIndex: exampleFormIndex }, exampleRange),

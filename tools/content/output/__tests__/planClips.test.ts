@@ -6,8 +6,8 @@ import { planClips } from "../planClips";
 const READ = createWord("read", "riːd", "verb", "读");
 const PAST = { wordId: "read", text: "read", label: "past", phonetic: "red" };
 
-function planAudioKeys(words, forms = []) {
-  const { entries } = compileTables({ words: [...BASE_WORDS, ...words], forms }).book;
+function planAudioKeys(words, forms = [], senses = []) {
+  const { entries } = compileTables({ words: [...BASE_WORDS, ...words], forms, senses }).book;
   const { audioKeys } = planClips(entries);
   return words.map((word) => audioKeys.get(entries.find(({ id }) => id === word.id)));
 }
@@ -31,4 +31,14 @@ test("numbers the keys of ids that differ only in punctuation", () => {
   ]);
 
   expect(keys.map(({ headword }) => headword)).toEqual(["word_cafe_bar", "word_cafe_bar_2"]);
+});
+
+test("keeps the key of a phrase's example when its first word gains a sense", () => {
+  const words = [READ, createWord("read out", "riːd aʊt", "phrase", "朗诵")];
+  const sense = { ...READ, wordId: "read", sense: "out" };
+
+  expect(planAudioKeys(words, [], [sense]).map(({ examples }) => examples)).toEqual([
+    ["example_read", "sense_read_out"],
+    ["example_read_out"],
+  ]);
 });
