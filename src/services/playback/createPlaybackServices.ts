@@ -63,8 +63,7 @@ export function createPlaybackServices(dependencies: Dependencies) {
   );
   dependencies.downloads.addDeletionListener(async (lessonId) => {
     const isQueued = playlist.getClips().some((clip) => clip.sentence.lessonId === lessonId);
-    if (playerStore.getState().lessonId === lessonId) transport.stop();
-    else if (isQueued) transport.rebuildPlaylist();
+    if (isQueued || playerStore.getState().lessonId === lessonId) transport.stop();
     await clipCache.deleteClips(lessonId);
   });
   configureAudioMode(device);

@@ -35,6 +35,7 @@ export function createNativePlaylist(dependencies: Dependencies) {
       loop: loopMode,
       updateInterval: UPDATE_INTERVAL_MS,
     });
+    playlist.playbackRate = rate;
     if (metadata) playlist.setActiveForLockScreen(true, metadata, LOCK_SCREEN_OPTIONS);
     const subscription = playlist.addListener("playlistStatusUpdate", handleEvent);
     connection = { playlist, subscription };

@@ -19,7 +19,7 @@ export class AndroidPlaylistDouble extends PlaylistDouble {
   }
 
   skipTo(index) {
-    if (index >= this.uris.length) return;
+    if (!this.uris[index]) return;
     this.openTrack(index);
     this.emitStatus();
   }

@@ -11,7 +11,7 @@ export class IosPlaylistDouble extends PlaylistDouble {
   }
 
   skipTo(index) {
-    if (index >= this.uris.length) return;
+    if (!this.uris[index]) return;
     this.shouldPlay = this.isAudible;
     this.openTrack(this.index);
     this.emitStatus();

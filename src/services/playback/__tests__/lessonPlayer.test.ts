@@ -1,0 +1,258 @@
+import { PLATFORMS } from "@/src/testFixtures/playback/audioDouble";
+import {
+  createPlaybackHarness,
+  LESSON_MS,
+  SENTENCE_MS,
+  silenceWarnings,
+  START_MS,
+} from "@/src/testFixtures/playback/playbackHarness";
+
+silenceWarnings();
+
+describe.each(PLATFORMS)("lesson player on %s", (platform) => {
+  const createHarness = (settings) => createPlaybackHarness({ platform, settings });
+
+  test("a tap on a prepared lesson starts playback and the highlight synchronously", async () => {
+    const app = await createHarness();
+    await app.player.prepareLesson("a");
+
+    app.player.playSentence("a-3");
+
+    expect(app.audio.getPlaylist()).toMatchObject({ index: 2, shouldPlay: true });
+    expect(app.getState()).toMatchObject({ status: "playing", lessonId: "a", sentenceId: "a-3" });
+  });
+
+  test("preparing a lesson is silent and shows no mini-player", async () => {
+    const app = await createHarness();
+
+    await app.player.prepareLesson("a");
+    await app.advance(SENTENCE_MS);
+
+    expect(app.heardSentenceIds).toEqual([]);
+    expect(app.getState().status).toBe("idle");
+  });
+
+  test("preparing a lesson does not disturb the one that is playing", async () => {
+    const app = await createHarness();
+    await app.startPlaying("a-1");
+
+    await app.player.prepareLesson("c");
+    await app.advance(SENTENCE_MS);
+
+    expect(app.heardSentenceIds).toEqual(["a-1", "a-2"]);
+  });
+
+  test.each([0, 20, 60])("only the last of five taps %d ms apart plays", async (intervalMs) => {
+    const app = await createHarness();
+    await app.startPlaying("a-2");
+    const tappedIds = ["a-1", "a-4", "a-2", "a-1", "a-3"];
+    const highlightedIds = [];
+    app.playerStore.subscribe((state) => highlightedIds.push(state.sentenceId));
+
+    for (const sentenceId of tappedIds) {
+      app.player.playSentence(sentenceId);
+      if (intervalMs > 0) await app.advance(intervalMs);
+    }
+    await app.advance(START_MS);
+
+    expect(app.heardSentenceIds).toEqual(["a-2", "a-3"]);
+    expect(highlightedIds).toEqual(tappedIds);
+  });
+
+  test("a tap on the playing sentence restarts it", async () => {
+    const app = await createHarness();
+    await app.startPlaying("a-2");
+
+    app.player.playSentence("a-2");
+    await app.advance(START_MS);
+
+    expect(app.heardSentenceIds).toEqual(["a-2", "a-2"]);
+  });
+
+  test("a tap wins over an end-of-lesson event that is still in transit", async () => {
+    const app = await createHarness();
+    await app.startPlaying("a-4");
+
+    app.advanceWithoutEvents(SENTENCE_MS);
+    app.player.playSentence("a-4");
+    await app.advance(START_MS);
+
+    expect(app.getAudibleSentenceId()).toBe("a-4");
+    expect(app.getState().status).toBe("playing");
+  });
+
+  test("a pause wins over a track change that is still in transit", async () => {
+    const app = await createHarness();
+    await app.startPlaying("a-1");
+
+    app.advanceWithoutEvents(SENTENCE_MS);
+    app.player.pause();
+    await app.advance(SENTENCE_MS);
+
+    expect(app.getAudibleSentenceId()).toBeNull();
+    expect(app.getState()).toMatchObject({ status: "paused", sentenceId: "a-2" });
+  });
+
+  test("toggle resumes from the paused position", async () => {
+    const app = await createHarness();
+    await app.startPlaying("a-1");
+    app.player.toggle();
+    await app.advance(SENTENCE_MS);
+    const pausedPositionMs = app.audio.getPlaylist().positionMs;
+
+    app.player.toggle();
+    await app.advance(100);
+
+    expect(app.audio.getPlaylist().positionMs).toBe(pausedPositionMs + 100);
+  });
+
+  test.each([
+    ["single", "playNext", "a-2", "a-3"],
+    ["singleLoop", "playPrevious", "a-2", "a-1"],
+    ["full", "playPrevious", "a-1", "a-1"],
+    ["full", "playNext", "a-4", null],
+    ["fullLoop", "playNext", "a-4", "a-1"],
+    ["bookLoop", "playNext", "a-4", "c-1"],
+  ])("in %s, %s on paused %s plays %s", async (playMode, command, sentenceId, expectedId) => {
+    const app = await createHarness({ playMode });
+    await app.startPlaying(sentenceId);
+    app.player.pause();
+
+    app.player[command]();
+    await app.advance(START_MS);
+
+    expect(app.getAudibleSentenceId()).toBe(expectedId);
+  });
+
+  test.each([
+    ["a-3", "a-3"],
+    [null, "a-1"],
+    ["removed-sentence", "a-1"],
+  ])("playLesson with resume point %s starts at %s", async (lastSentenceId, expectedId) => {
+    const app = await createHarness();
+
+    app.player.playLesson("a", lastSentenceId);
+    await app.advance(START_MS);
+
+    expect(app.getAudibleSentenceId()).toBe(expectedId);
+  });
+
+  test("stop silences the lesson and empties the state", async () => {
+    const app = await createHarness();
+    await app.startPlaying("a-1");
+
+    app.player.stop();
+    await app.advance(START_MS);
+
+    expect(app.getAudibleSentenceId()).toBeNull();
+    expect(app.getState()).toMatchObject({ status: "idle", lessonId: null, sentenceId: null });
+  });
+
+  describe("pauseTemporarily", () => {
+    test.each([
+      ["resumes what it paused", () => {}, "a-1"],
+      ["resumes after a word has played", (app) => void app.wordPlayer.play("hi"), "a-1"],
+      ["does not resume after an explicit pause", (app) => app.player.pause(), null],
+      ["does not resume after stop", (app) => app.player.stop(), null],
+    ])("%s", async (_title, actDuringPause, expectedId) => {
+      const app = await createHarness();
+      await app.startPlaying("a-1");
+
+      const resume = app.player.pauseTemporarily();
+      actDuringPause(app);
+      await app.advance(SENTENCE_MS);
+      resume();
+      await app.advance(START_MS);
+
+      expect(app.getAudibleSentenceId()).toBe(expectedId);
+    });
+
+    test("does not resume a lesson that was already paused", async () => {
+      const app = await createHarness();
+      await app.startPlaying("a-1");
+      app.player.pause();
+
+      app.player.pauseTemporarily()();
+      await app.advance(START_MS);
+
+      expect(app.getAudibleSentenceId()).toBeNull();
+    });
+  });
+
+  describe("during a download", () => {
+    async function tapDuringDownload() {
+      const app = await createHarness();
+      app.server.isHoldingAudio = true;
+      void app.player.prepareLesson("a");
+      app.player.playSentence("a-2");
+      await app.flush();
+      return app;
+    }
+
+    test("a tap highlights its sentence and waits", async () => {
+      const app = await tapDuringDownload();
+
+      expect(app.getState()).toMatchObject({ status: "loading", sentenceId: "a-2" });
+    });
+
+    test.each([
+      ["the tap plays when the download ends", () => {}, ["a-2"]],
+      ["only the last tap plays", (app) => app.player.playSentence("a-4"), ["a-4"]],
+      ["a tap in another lesson replaces it", (app) => app.player.playSentence("c-1"), ["c-1"]],
+      ["toggle cancels the tap", (app) => app.player.toggle(), []],
+      ["stop cancels the tap", (app) => app.player.stop(), []],
+    ])("%s", async (_title, actDuringDownload, expectedIds) => {
+      const app = await tapDuringDownload();
+
+      actDuringDownload(app);
+      app.server.releaseRequests();
+      await app.advance(START_MS);
+
+      expect(app.heardSentenceIds).toEqual(expectedIds);
+    });
+
+    test("a failure pauses, and Play tries again", async () => {
+      const app = await tapDuringDownload();
+      app.server.isDown = true;
+      app.server.releaseRequests();
+      await app.advance(START_MS);
+      expect(app.getState().status).toBe("paused");
+
+      app.server.isDown = false;
+      app.player.toggle();
+      await app.advance(START_MS);
+
+      expect(app.getAudibleSentenceId()).toBe("a-2");
+    });
+  });
+
+  describe("a locked lesson", () => {
+    test.each([
+      ["playSentence", (app) => app.player.playSentence("b-1")],
+      ["playSentenceOnce", (app) => app.player.playSentenceOnce("b-1")],
+      ["playLesson", (app) => app.player.playLesson("b", null)],
+      ["prepareLesson", (app) => app.player.prepareLesson("b")],
+      ["downloadLesson", (app) => app.downloads.downloadLesson("b")],
+    ])("is neither fetched nor played by %s", async (_name, requestLesson) => {
+      const app = await createHarness();
+
+      await requestLesson(app);
+      await app.advance(START_MS);
+
+      expect(app.server.audioRequests).toEqual([]);
+      expect(app.getState().status).toBe("idle");
+    });
+
+    test("stops when its purchase is rolled back", async () => {
+      const app = await createHarness({ unlocked: true });
+      await app.startPlaying("b-1");
+
+      await app.updateSettings({ unlocked: false });
+      app.audio.pressPlayPause();
+      await app.advance(LESSON_MS);
+
+      expect(app.heardSentenceIds).toEqual(["b-1"]);
+      expect(app.getState().status).toBe("idle");
+    });
+  });
+});
