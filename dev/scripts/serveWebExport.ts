@@ -3,6 +3,7 @@ import path from "node:path";
 import { serve } from "@hono/node-server";
 import { serveStatic } from "@hono/node-server/serve-static";
 import { Hono } from "hono";
+
 import { DEV_DIRECTORY, runOrExit } from "./processes";
 
 const OUTPUT_DIRECTORY = path.join(DEV_DIRECTORY, "dist");

@@ -9,7 +9,7 @@ test("handles requestsPerIteration requests in each event loop iteration", async
     .use(throttleRequests(2))
     .get("/", (context) => context.json(iterationIndex));
 
-  const responses = Array.from({ length: 5 }, async () => (await app.request("/")).json());
+  const responses = Array.from({ length: 5 }, async () => (await app.request("/")).text());
   for (; iterationIndex < 10; iterationIndex += 1) await setImmediate();
 
   const iterationIndexes = await Promise.all(responses);

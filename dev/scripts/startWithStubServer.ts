@@ -1,0 +1,3 @@
+import { startApiAndExpo } from "./startApiAndExpo";
+
+void startApiAndExpo("tsx dev/stub-server/main.ts");
