@@ -1,11 +1,14 @@
 import * as cloze from "./messages/cloze";
 import * as common from "./messages/common";
 import * as dictionary from "./messages/dictionary";
+import * as home from "./messages/home";
 import * as newWords from "./messages/newWords";
 import * as parentalGate from "./messages/parentalGate";
 import * as playback from "./messages/playback";
+import * as player from "./messages/player";
 import * as practice from "./messages/practice";
 import * as progress from "./messages/progress";
+import * as reader from "./messages/reader";
 import * as spelling from "./messages/spelling";
 import * as unlock from "./messages/unlock";
 import * as word from "./messages/word";
@@ -17,11 +20,14 @@ export const messageTables = {
   cloze,
   common,
   dictionary,
+  home,
   newWords,
   parentalGate,
   playback,
+  player,
   practice,
   progress,
+  reader,
   spelling,
   unlock,
   word,

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 
 import { SpellingScreen } from "@/src/components/spelling/SpellingScreen";
+import { ReaderScreen } from "@/src/components/reader/ReaderScreen";
 import { ToastHost } from "@/src/components/toast/ToastHost";
 import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
 import { WordTestScreen } from "@/src/components/word-test/WordTestScreen";
@@ -23,6 +24,7 @@ export function AppNavigation() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{ headerShown: false, title: t("common.appName") }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Reader" component={ReaderScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
         <Stack.Screen name="WordTest" component={WordTestScreen} />
         <Stack.Screen name="Spelling" component={SpellingScreen} />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DictionaryScreen } from "@/src/components/dictionary/DictionaryScreen";
 import { HomeScreen } from "@/src/components/home/HomeScreen";
 import { NewWordsScreen } from "@/src/components/new-words/NewWordsScreen";
+import { MiniPlayer } from "@/src/components/player/MiniPlayer";
 
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
@@ -14,7 +15,12 @@ export function TabNavigator() {
   const { t } = useTranslation();
   return (
     <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => (
+        <>
+          <MiniPlayer />
+          <TabBar {...props} />
+        </>
+      )}
       screenOptions={({ route }) => ({ headerShown: false, title: t(`common.tabs.${route.name}`) })}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,14 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
-import Check from "lucide-react-native/icons/check";
-import { View } from "react-native";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { createThemedStyles } from "@/src/theme/createThemedStyles";
-import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { spacing } from "@/src/theme/metrics";
 
-import { Icon } from "./Icon";
+import { OptionRow } from "./OptionRow";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
-import { Touchable } from "./Touchable";
 
 export type Option<Value> = {
   value: Value;
@@ -24,6 +22,8 @@ type Props<Value> = {
   onSelect: (value: Value) => void;
   /** Also called after a choice. */
   onClose: () => void;
+  /** Shown below the options. */
+  children?: ReactNode;
 };
 
 export function OptionSheet<Value>({
@@ -32,56 +32,31 @@ export function OptionSheet<Value>({
   selectedValue,
   onSelect,
   onClose,
+  children,
 }: Props<Value>) {
-  const styles = useStyles();
-
-  function selectOption(value: Value) {
-    onSelect(value);
-    onClose();
-  }
-
   return (
     <Sheet label={title} onClose={onClose}>
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
       <View role="radiogroup" aria-label={title}>
-        {options.map(({ value, label, description, icon }) => (
-          <Touchable
-            key={label}
-            role="radio"
-            aria-checked={value === selectedValue}
-            onPress={() => selectOption(value)}
-            style={[styles.option, value === selectedValue && styles.selectedOption]}
-          >
-            {icon && <Icon icon={icon} />}
-            <View style={styles.texts}>
-              <Text variant="heading">{label}</Text>
-              {description !== undefined && (
-                <Text variant="caption" isSecondary>
-                  {description}
-                </Text>
-              )}
-            </View>
-            {value === selectedValue && <Icon icon={Check} />}
-          </Touchable>
+        {options.map(({ value, ...option }) => (
+          <OptionRow
+            key={option.label}
+            {...option}
+            isSelected={value === selectedValue}
+            onPress={() => {
+              onSelect(value);
+              onClose();
+            }}
+          />
         ))}
       </View>
+      {children}
     </Sheet>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   title: { marginBottom: spacing.md },
-  option: {
-    minHeight: MIN_TOUCH_TARGET + spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderRadius: radii.md,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.lg,
-  },
-  selectedOption: { backgroundColor: colors.brandSoft },
-  texts: { flex: 1 },
-}));
+});

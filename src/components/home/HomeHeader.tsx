@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import Clock from "lucide-react-native/icons/clock";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Oriole } from "@/src/components/art/Oriole";
+import { Chip } from "@/src/components/ui/Chip";
+import { Text } from "@/src/components/ui/Text";
+import { getStudyMinutes } from "@/src/domain/studyTime";
+import { useBook } from "@/src/hooks/useBook";
+import { useLanguage } from "@/src/hooks/useLanguage";
+import { useTodayStudySeconds } from "@/src/hooks/useStudyTime";
+import { spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
+
+export function HomeHeader() {
+  const { t } = useTranslation();
+  const { info } = useBook();
+  const { isCompact } = useLayout();
+  const language = useLanguage();
+
+  return (
+    <View style={styles.header}>
+      <Oriole size={isCompact ? 40 : 52} />
+      <View style={styles.titles}>
+        <Text role="heading" variant="title">
+          {t("common.appName")}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {language === "zh" ? info.titleZh : info.titleEn}
+        </Text>
+      </View>
+      <TodayMinutes />
+    </View>
+  );
+}
+
+function TodayMinutes() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isCompact } = useLayout();
+  const count = getStudyMinutes(useTodayStudySeconds() ?? 0);
+
+  return (
+    <Chip
+      icon={isCompact ? undefined : Clock}
+      label={t("home.todayMinutes", { count })}
+      onPress={() => navigation.navigate("Tabs", { screen: "Progress" })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  titles: { flex: 1 },
+});

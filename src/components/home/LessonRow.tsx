@@ -1,0 +1,124 @@
+import Check from "lucide-react-native/icons/check";
+import Lock from "lucide-react-native/icons/lock";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { FavouriteButton } from "@/src/components/reader/FavouriteButton";
+import { Icon } from "@/src/components/ui/Icon";
+import { ProgressBar } from "@/src/components/ui/ProgressBar";
+import { Text } from "@/src/components/ui/Text";
+import { Touchable } from "@/src/components/ui/Touchable";
+import type { Lesson } from "@/src/domain/content";
+import { getLessonPercent } from "@/src/domain/lessonProgress";
+import { useLessonProgress } from "@/src/hooks/useLessonProgress";
+import { useOpenLesson } from "@/src/hooks/useOpenLesson";
+import { useIsLessonLocked } from "@/src/hooks/useSettings";
+import { useStudyTimeLabel } from "@/src/hooks/useStudyTime";
+import { radii, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
+import { useTheme, useUnitColors } from "@/src/theme/useTheme";
+
+import { DownloadControl } from "./DownloadControl";
+
+type Props = { lesson: Lesson };
+
+export function LessonRow({ lesson }: Props) {
+  const { t } = useTranslation();
+  const unitColors = useUnitColors(lesson.unit);
+  const { isCompact } = useLayout();
+  const openLesson = useOpenLesson();
+  const isLocked = useIsLessonLocked(lesson);
+  const progress = useLessonProgress(lesson.id);
+  const percent = getLessonPercent(lesson, progress);
+  const studyTimeLabel = useStudyTimeLabel(progress?.studySeconds ?? 0);
+  const studyTime = progress ? studyTimeLabel : t("common.notStarted");
+  const details = isLocked ? [t("common.locked")] : [t("home.percentDone", { percent }), studyTime];
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={[lesson.title, lesson.titleZh, ...details].join(", ")}
+        onPress={() => openLesson(lesson)}
+        style={[styles.lesson, isCompact && styles.compactLesson]}
+      >
+        <LessonBadge lesson={lesson} isLocked={isLocked} isComplete={percent === 100} />
+        <View style={styles.texts}>
+          <Text variant="heading" style={styles.title}>
+            {lesson.title}
+          </Text>
+          <View style={styles.details}>
+            <Text variant="caption" isSecondary>
+              {lesson.titleZh}
+            </Text>
+            {!isLocked && (
+              <Text variant="caption" isSecondary>
+                {studyTime}
+              </Text>
+            )}
+          </View>
+          {!isLocked && <ProgressBar percent={percent} color={unitColors.main} height={5} />}
+        </View>
+      </Touchable>
+      <FavouriteButton lesson={lesson} />
+      {!isLocked && <DownloadControl lesson={lesson} />}
+    </View>
+  );
+}
+
+function LessonBadge({
+  lesson,
+  isLocked,
+  isComplete,
+}: Props & { isLocked: boolean; isComplete: boolean }) {
+  const { colors } = useTheme();
+  const unitColors = useUnitColors(lesson.unit);
+
+  if (isLocked) {
+    return (
+      <View style={[styles.badge, { backgroundColor: colors.inset }]}>
+        <Icon icon={Lock} size={16} color={colors.secondaryText} />
+      </View>
+    );
+  }
+  return (
+    <View
+      style={[styles.badge, { backgroundColor: isComplete ? unitColors.main : unitColors.soft }]}
+    >
+      {isComplete ? (
+        <Icon icon={Check} size={18} color={unitColors.onMain} />
+      ) : (
+        <Text variant="label" color={unitColors.strong} maxFontSizeMultiplier={1.2}>
+          {lesson.order}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  lesson: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  compactLesson: { gap: spacing.sm, paddingLeft: spacing.sm },
+  badge: {
+    width: 34,
+    height: 34,
+    borderRadius: radii.pill,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  texts: { flex: 1, gap: 3 },
+  title: { fontSize: 16, lineHeight: 21 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PlayerPanel } from "@/src/components/player/PlayerPanel";
+import { WordPopup } from "@/src/components/word-popup/WordPopup";
+import type { Lesson } from "@/src/domain/content";
+import type { WordLookup } from "@/src/domain/wordLookup";
+import { useLessonPlayer } from "@/src/hooks/usePlayer";
+import { useReaderSession } from "@/src/hooks/useReaderSession";
+import { useRecitation } from "@/src/hooks/useRecitation";
+import { useSetting, useUpdateSettings } from "@/src/hooks/useSettings";
+import { useLayout } from "@/src/theme/useLayout";
+
+import { DownloadBanner } from "./DownloadBanner";
+import { PracticeMenu } from "./PracticeMenu";
+import { ReaderHeader } from "./ReaderHeader";
+import { ReaderToolbar } from "./ReaderToolbar";
+import { SentenceList } from "./SentenceList";
+import { SidePanel } from "./SidePanel";
+
+const MAX_TEXT_WIDTH = 860;
+
+type Props = {
+  lesson: Lesson;
+  targetSentenceId: string | undefined;
+};
+
+export function LessonReader({ lesson, targetSentenceId }: Props) {
+  const { isWide } = useLayout();
+  const lessonPlayer = useLessonPlayer();
+  const { playLesson } = useReaderSession(lesson, targetSentenceId);
+  const recitation = useRecitation();
+  const [lookup, setLookup] = useState<WordLookup | null>(null);
+  const isHintDismissed = useSetting("isLookupHintDismissed");
+  const updateSettings = useUpdateSettings();
+
+  function closeLookup() {
+    setLookup(null);
+    if (!isHintDismissed) updateSettings({ isLookupHintDismissed: true });
+  }
+
+  function startShadowing() {
+    recitation.setConcealment(null);
+    lessonPlayer.setShadowing(1);
+    playLesson();
+  }
+
+  function startRecitation() {
+    lessonPlayer.stop();
+    lessonPlayer.setShadowing(null);
+    lessonPlayer.prepareLesson(lesson.id);
+    recitation.setConcealment("initials");
+  }
+
+  return (
+    <View style={styles.columns}>
+      <View style={styles.textColumn}>
+        <ReaderHeader lesson={lesson}>
+          <PracticeMenu
+            lesson={lesson}
+            onStartShadowing={startShadowing}
+            onStartRecitation={startRecitation}
+          />
+        </ReaderHeader>
+        <ReaderToolbar recitation={recitation} />
+        <SentenceList
+          lesson={lesson}
+          targetSentenceId={targetSentenceId}
+          recitation={recitation}
+          onLookUp={setLookup}
+        />
+        <DownloadBanner lesson={lesson} />
+        <PlayerPanel lesson={lesson} onPlay={playLesson} />
+      </View>
+      {isWide && (
+        <SidePanel
+          lesson={lesson}
+          lookup={lookup}
+          areKeyWordsVisible={!recitation.concealment}
+          onLookUp={setLookup}
+          onCloseLookup={closeLookup}
+        />
+      )}
+      {!isWide && lookup && <WordPopup lookup={lookup} onClose={closeLookup} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: "row", justifyContent: "center" },
+  textColumn: { flex: 1, maxWidth: MAX_TEXT_WIDTH },
+});

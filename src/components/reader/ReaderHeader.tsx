@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { NavigationHeader } from "@/src/components/ui/NavigationHeader";
+import type { Lesson } from "@/src/domain/content";
+import { useSetting } from "@/src/hooks/useSettings";
+
+import { FavouriteButton } from "./FavouriteButton";
+
+type Props = {
+  lesson: Lesson;
+  children?: ReactNode;
+};
+
+export function ReaderHeader({ lesson, children }: Props) {
+  const { t } = useTranslation();
+  const readingMode = useSetting("readingMode");
+  const unitName = t("common.unit", { number: lesson.unit });
+
+  return (
+    <NavigationHeader
+      title={readingMode === "zh" ? lesson.titleZh : lesson.title}
+      subtitle={readingMode === "both" ? `${unitName} · ${lesson.titleZh}` : unitName}
+    >
+      <FavouriteButton lesson={lesson} />
+      {children}
+    </NavigationHeader>
+  );
+}

@@ -1,0 +1,99 @@
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Chip } from "@/src/components/ui/Chip";
+import type { Lesson, Sentence, WordToken } from "@/src/domain/content";
+import { useAutoScroll } from "@/src/hooks/useAutoScroll";
+import { usePlayerState } from "@/src/hooks/usePlayer";
+import type { Recitation } from "@/src/hooks/useRecitation";
+import { useServices } from "@/src/hooks/useServices";
+import { useSetting } from "@/src/hooks/useSettings";
+import { spacing } from "@/src/theme/metrics";
+import { useTheme } from "@/src/theme/useTheme";
+
+import { LessonEnd } from "./LessonEnd";
+import { ReaderHint } from "./ReaderHint";
+import { SentenceRow } from "./SentenceRow";
+
+type Props = {
+  lesson: Lesson;
+  /** The sentence to open at. Without it, the list opens at the playing sentence or at the top. */
+  targetSentenceId: string | undefined;
+  recitation: Recitation;
+  onLookUp: (token: WordToken) => void;
+};
+
+export function SentenceList({ lesson, targetSentenceId, recitation, onLookUp }: Props) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { book, lessonPlayer, playerStore } = useServices();
+  const { concealment, revealedSentenceIds, revealSentence } = recitation;
+  const storedReadingMode = useSetting("readingMode");
+  const listRef = useRef<FlashListRef<Sentence>>(null);
+  const autoScroll = useAutoScroll(listRef, lesson.sentenceIds);
+  const [initialIndex] = useState(() =>
+    lesson.sentenceIds.indexOf(targetSentenceId ?? playerStore.getState().sentenceId ?? ""),
+  );
+  const isPlayingThisLesson = usePlayerState(
+    (state) => state.lessonId === lesson.id && state.status === "playing",
+  );
+  const [hasPlayed, setHasPlayed] = useState(false);
+  if (targetSentenceId && isPlayingThisLesson && !hasPlayed) setHasPlayed(true);
+
+  function revealAndPlay(sentenceId: string) {
+    revealSentence(sentenceId);
+    lessonPlayer.playSentenceOnce(sentenceId);
+  }
+
+  return (
+    <View style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={book.getSentences(lesson.id)}
+        keyExtractor={getSentenceId}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        maintainVisibleContentPosition={NO_POSITION_CORRECTION}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={<ReaderHint isReciting={concealment !== null} />}
+        ListFooterComponent={<LessonEnd lesson={lesson} />}
+        renderItem={({ item: sentence }) => (
+          <SentenceRow
+            sentence={sentence}
+            readingMode={concealment ? "both" : storedReadingMode}
+            concealment={revealedSentenceIds.includes(sentence.id) ? null : concealment}
+            isMarked={sentence.id === targetSentenceId && !hasPlayed}
+            onPlay={concealment ? revealAndPlay : lessonPlayer.playSentence}
+            onLookUp={onLookUp}
+          />
+        )}
+        {...autoScroll.scrollHandlers}
+      />
+      {autoScroll.offscreenSide && (
+        <View style={styles.returnButton}>
+          <Chip
+            icon={autoScroll.offscreenSide === "above" ? ArrowUp : ArrowDown}
+            label={t("reader.returnToSentence")}
+            colors={{ background: colors.inverse, foreground: colors.onInverse }}
+            onPress={autoScroll.scrollToCurrentSentence}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const NO_POSITION_CORRECTION = { disabled: true };
+
+function getSentenceId(sentence: Sentence): string {
+  return sentence.id;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { paddingHorizontal: spacing.sm, paddingTop: spacing.xs },
+  returnButton: { position: "absolute", bottom: spacing.sm, alignSelf: "center", maxWidth: "92%" },
+});

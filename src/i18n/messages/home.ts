@@ -1,0 +1,42 @@
+import type { Translation } from "../translation";
+
+export const en = {
+  todayMinutes: "{{count}} min today",
+  continueLabel: "Keep going",
+  startLabel: "Start here",
+  upNextLabel: "Up next",
+  continue: "Continue",
+  start: "Start",
+  sentenceCount: "{{count}} sentences",
+  sentenceCount_one: "{{count}} sentence",
+  filter: "Lessons to show",
+  allLessons: "All lessons",
+  favourites: "Favourites",
+  noFavouritesTitle: "No favourites yet",
+  noFavouritesMessage: "Tap the star beside a lesson to keep it here.",
+  showAllLessons: "Show all lessons",
+  percentDone: "{{percent}}% done",
+  download: "Download {{title}}",
+  downloading: "Downloading {{title}}",
+  downloaded: "{{title}} is downloaded",
+};
+
+export const zh: Translation<typeof en> = {
+  todayMinutes: "今天 {{count}} 分钟",
+  continueLabel: "继续学习",
+  startLabel: "从这里开始",
+  upNextLabel: "接下来学",
+  continue: "继续",
+  start: "开始",
+  sentenceCount: "共 {{count}} 句",
+  filter: "显示哪些课文",
+  allLessons: "全部课文",
+  favourites: "收藏",
+  noFavouritesTitle: "还没有收藏",
+  noFavouritesMessage: "点亮课文旁边的星星，它就会出现在这里。",
+  showAllLessons: "看全部课文",
+  percentDone: "已完成 {{percent}}%",
+  download: "下载 {{title}}",
+  downloading: "正在下载 {{title}}",
+  downloaded: "{{title}} 已下载",
+};
