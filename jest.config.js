@@ -1,5 +1,8 @@
 const { transform } = require("jest-expo/jest-preset");
 
+// Study days are local, so the tests run in the users' time zone whatever the machine's is.
+process.env.TZ = "Asia/Shanghai";
+
 const UNTRANSPILED_PACKAGES = [
   "(jest-)?react-native.*",
   "@react-native.*",

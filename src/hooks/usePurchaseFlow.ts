@@ -1,6 +1,10 @@
 import { useState } from "react";
 
-import type { PurchaseAction, PurchaseResult } from "@/src/services/billing/createPurchaseServices";
+import {
+  isRetryable,
+  type PurchaseAction,
+  type PurchaseResult,
+} from "@/src/services/billing/createPurchaseServices";
 
 import { usePendingPurchaseAction, useProduct, useRequestPurchase } from "./usePurchase";
 import { useServices } from "./useServices";
@@ -50,7 +54,7 @@ export function usePurchaseFlow() {
     pendingAction,
     isCancelled: outcome?.status === "cancelled",
     errorReason,
-    canRetry: errorReason !== null && errorReason !== "nothingToRestore",
+    canRetry: errorReason !== null && isRetryable(errorReason),
     isGateOpen,
     buy: () => void startBuying(),
     restore,

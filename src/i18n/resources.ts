@@ -1,6 +1,8 @@
+import * as about from "./messages/about";
 import * as cloze from "./messages/cloze";
 import * as common from "./messages/common";
 import * as dictionary from "./messages/dictionary";
+import * as downloads from "./messages/downloads";
 import * as home from "./messages/home";
 import * as newWords from "./messages/newWords";
 import * as parentalGate from "./messages/parentalGate";
@@ -9,6 +11,7 @@ import * as player from "./messages/player";
 import * as practice from "./messages/practice";
 import * as progress from "./messages/progress";
 import * as reader from "./messages/reader";
+import * as settings from "./messages/settings";
 import * as spelling from "./messages/spelling";
 import * as unlock from "./messages/unlock";
 import * as word from "./messages/word";
@@ -17,9 +20,11 @@ import * as wordTest from "./messages/wordTest";
 
 /** One table for each feature. Its name here is the prefix of its keys. */
 export const messageTables = {
+  about,
   cloze,
   common,
   dictionary,
+  downloads,
   home,
   newWords,
   parentalGate,
@@ -28,6 +33,7 @@ export const messageTables = {
   practice,
   progress,
   reader,
+  settings,
   spelling,
   unlock,
   word,

@@ -2,6 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useTranslation } from "react-i18next";
 
+import { AboutScreen } from "@/src/components/about/AboutScreen";
+import { LicencesScreen } from "@/src/components/about/LicencesScreen";
+import { DownloadsScreen } from "@/src/components/downloads/DownloadsScreen";
 import { SpellingScreen } from "@/src/components/spelling/SpellingScreen";
 import { ReaderScreen } from "@/src/components/reader/ReaderScreen";
 import { ToastHost } from "@/src/components/toast/ToastHost";
@@ -26,6 +29,9 @@ export function AppNavigation() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="Reader" component={ReaderScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
+        <Stack.Screen name="Downloads" component={DownloadsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="WordTest" component={WordTestScreen} />
         <Stack.Screen name="Spelling" component={SpellingScreen} />
       </Stack.Navigator>

@@ -5,6 +5,8 @@ import { DictionaryScreen } from "@/src/components/dictionary/DictionaryScreen";
 import { HomeScreen } from "@/src/components/home/HomeScreen";
 import { NewWordsScreen } from "@/src/components/new-words/NewWordsScreen";
 import { MiniPlayer } from "@/src/components/player/MiniPlayer";
+import { ProgressScreen } from "@/src/components/progress/ProgressScreen";
+import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
 
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
@@ -26,6 +28,8 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="NewWords" component={NewWordsScreen} />
       <Tab.Screen name="Dictionary" component={DictionaryScreen} />
+      <Tab.Screen name="Progress" component={ProgressScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -16,6 +16,9 @@ export type RootStackParamList = {
   /** `sentenceId` is scrolled into view. */
   Reader: { lessonId: string; sentenceId?: string };
   Unlock: undefined;
+  Downloads: undefined;
+  About: undefined;
+  Licences: undefined;
   WordTest: { source: PracticeSource };
   Spelling: { source: PracticeSource };
 };

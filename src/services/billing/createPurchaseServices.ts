@@ -16,6 +16,10 @@ export type PurchaseResult =
 
 type Dependencies = { billing: BillingService; settingsStore: SettingsStore };
 
+export function isRetryable(reason: PurchaseErrorReason): boolean {
+  return reason !== "nothingToRestore" && reason !== "unavailable";
+}
+
 /** A request belongs to the service, so its success is saved even if the screen has closed. */
 export function createPurchaseServices({ billing, settingsStore }: Dependencies) {
   const purchaseStore = createStore<{ pendingAction: PurchaseAction | null }>(() => ({

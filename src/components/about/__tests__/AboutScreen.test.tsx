@@ -1,0 +1,47 @@
+import { screen } from "@testing-library/react-native";
+
+import packageJson from "@/package.json";
+import { getBundledBookSource } from "@/src/data/bundledBook";
+import { loadLicences } from "@/src/data/loadLicences";
+import { createTestServices } from "@/src/testFixtures/createTestServices";
+import { renderApp } from "@/src/testFixtures/renderApp";
+
+async function openAbout(infoOverrides = {}) {
+  const bundledSource = getBundledBookSource();
+  const bookSource = { ...bundledSource, info: { ...bundledSource.info, ...infoOverrides } };
+  const { user } = await renderApp(await createTestServices({ dependencies: { bookSource } }));
+  await user.press(screen.getByRole("tab", { name: "Settings" }));
+  await user.press(await screen.findByRole("button", { name: "About" }));
+  return user;
+}
+
+test.each([
+  [{ syntheticCount: 24, recordedCount: 0 }, /^The lessons are read by a synthetic voice/],
+  [{ syntheticCount: 0, recordedCount: 24 }, "The lessons are human recordings."],
+  [{ syntheticCount: 20, recordedCount: 4 }, /human recording: 4\. .* synthetic voice: 20\./],
+])("describes the voice of a book built with %j", async (lessonVoices, expectedText) => {
+  await openAbout({ lessonVoices });
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test("shows the source that the book states", async () => {
+  await openAbout({ sourceEn: "Licensed from Example Press." });
+
+  expect(await screen.findByText("Licensed from Example Press.")).toBeOnTheScreen();
+});
+
+test("opens the text of a licence", async () => {
+  const user = await openAbout();
+  await user.press(await screen.findByRole("button", { name: "Third-party licences" }));
+
+  await user.press(await screen.findByRole("button", { name: /^Britfone/ }));
+
+  expect(screen.getByText(/Jose Llarena/)).toBeOnTheScreen();
+});
+
+test("has a licence for every dependency (npm run licences:generate)", () => {
+  const licensedNames = loadLicences().map((licence) => licence.name);
+
+  expect(licensedNames).toEqual(expect.arrayContaining(Object.keys(packageJson.dependencies)));
+});
