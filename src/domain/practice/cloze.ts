@@ -1,17 +1,16 @@
 import { sortBy } from "es-toolkit";
 
 import type { Book } from "../book";
-import { isWordToken, type PartOfSpeech, type WordToken } from "../content";
+import { isWordToken, type PartOfSpeech, type Token, type WordToken } from "../content";
 import type { Answer } from "./answers";
 import {
-  createDistractorIndex,
   DISTRACTOR_COUNT,
   getTokenSense,
-  listMeaningCharacters,
   selectDistractors,
   selectFallbackDistractors,
   type BlankContext,
 } from "./clozeOptions";
+import { createDistractorIndex, listMeaningCharacters } from "./distractorIndex";
 import { shuffle, type RandomSource } from "./random";
 
 const CONTENT_WORDS_PER_BLANK = 5;
@@ -27,13 +26,16 @@ type ClozeOptions = {
 };
 
 /** The lesson's blanks, in reading order. */
-export function createCloze(book: Book, lessonId: string, options: ClozeOptions): ClozeBlank[] {
+export function createCloze(
+  book: Book,
+  lessonId: string,
+  { previousBlanks, getRandom }: ClozeOptions,
+): ClozeBlank[] {
   const index = createDistractorIndex(book);
   const blanks: ClozeBlank[] = [];
   for (const sentence of book.getSentences(lessonId)) {
-    const context = { book, index, sentence };
-    const tokens = rankTokens(context, blanks, options);
-    blanks.push(...createSentenceBlanks(tokens, context, options.getRandom));
+    const context = { book, index, sentence, getRandom };
+    blanks.push(...createSentenceBlanks(rankTokens(context, blanks, previousBlanks), context));
   }
   return blanks;
 }
@@ -52,6 +54,16 @@ export function findNextEmptyIndex(choices: (string | null)[], blankIndex: numbe
   return nextIndexes.find((index) => index >= 0) ?? null;
 }
 
+/** The sentence with `placeholder` for each of its blanks. */
+export function maskSentence(tokens: Token[], blanks: ClozeBlank[], placeholder: string): string {
+  return tokens
+    .map((token) => {
+      const text = blanks.some((blank) => blank.token === token) ? placeholder : token.surface;
+      return token.hasTrailingSpace ? `${text} ` : text;
+    })
+    .join("");
+}
+
 export function isContentToken(book: Book, token: WordToken): boolean {
   return (
     book.getWord(token.wordId).isContentWord &&
@@ -59,24 +71,36 @@ export function isContentToken(book: Book, token: WordToken): boolean {
   );
 }
 
+/** Includes a common word that serves as a name, as in "Thanks, Grandma". */
+function isNameToken(book: Book, token: WordToken): boolean {
+  const previousSurface = book.getTokens(token.sentenceId)[token.index - 1]?.surface;
+  const isSentenceInitial = previousSurface === undefined || /^[.!?'‘"“]+$/.test(previousSurface);
+  const hasAddedCapital =
+    /^[A-Z]/.test(token.surface) && /^[a-z]/.test(book.getWord(token.wordId).text);
+  return getTokenSense(book, token).pos === "name" || (hasAddedCapital && !isSentenceInitial);
+}
+
 /** The sentence's words, the best blank first. */
 function rankTokens(
-  { book, sentence }: BlankContext,
+  { book, sentence, getRandom }: BlankContext,
   earlierBlanks: ClozeBlank[],
-  { previousBlanks, getRandom }: ClozeOptions,
+  previousBlanks: ClozeBlank[],
 ): WordToken[] {
   const tokens = book.getTokens(sentence.id).filter(isWordToken);
   // From the worst drawback to the mildest.
   const drawbacks: ((token: WordToken) => boolean)[] = [
-    (token) => getTokenSense(book, token).pos === "name",
+    (token) => isNameToken(book, token),
     (token) => !isContentToken(book, token),
     (token) => token.phraseId !== null,
     (token) => tokens.some((other) => other !== token && other.wordId === token.wordId),
-    (token) => previousBlanks.some((blank) => blank.token === token),
+    // The translation decides between the options, so it should hold the word's meaning.
     (token) =>
       !listMeaningCharacters(getTokenSense(book, token).zh).some((character) =>
         sentence.zh.includes(character),
       ),
+    (token) => previousBlanks.some((blank) => blank.token === token),
+    // Adverbs differ too much from each other to make natural options.
+    (token) => getTokenSense(book, token).pos === "adverb",
     (token) => earlierBlanks.some((blank) => blank.token.wordId === token.wordId),
   ];
   return sortBy(
@@ -85,28 +109,24 @@ function rankTokens(
   );
 }
 
-function createSentenceBlanks(
-  rankedTokens: WordToken[],
-  context: BlankContext,
-  getRandom: RandomSource,
-): ClozeBlank[] {
+function createSentenceBlanks(rankedTokens: WordToken[], context: BlankContext): ClozeBlank[] {
   const contentCount = rankedTokens.filter((token) => isContentToken(context.book, token)).length;
   const blankCount = Math.max(1, Math.round(contentCount / CONTENT_WORDS_PER_BLANK));
   const createBlank = (token: WordToken, distractors: string[]) => ({
     token,
-    options: shuffle([token.surface, ...distractors], getRandom),
+    options: shuffle([token.surface, ...distractors], context.getRandom),
   });
 
   const blanks: ClozeBlank[] = [];
   for (const token of rankedTokens) {
     if (blanks.length === blankCount) break;
     if (blanks.some((blank) => Math.abs(blank.token.index - token.index) === 1)) continue;
-    const distractors = selectDistractors(token, context, getRandom);
+    const distractors = selectDistractors(token, context);
     if (distractors.length === DISTRACTOR_COUNT) blanks.push(createBlank(token, distractors));
   }
   if (blanks.length > 0) return sortBy(blanks, [(blank) => blank.token.index]);
 
   return rankedTokens
     .slice(0, 1)
-    .map((token) => createBlank(token, selectFallbackDistractors(token, context, getRandom)));
+    .map((token) => createBlank(token, selectFallbackDistractors(token, context)));
 }
