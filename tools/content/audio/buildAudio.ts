@@ -2,10 +2,11 @@ import { writeFile } from "node:fs/promises";
 import { availableParallelism } from "node:os";
 import path from "node:path";
 
-import { chunk, compact, Semaphore, zip } from "es-toolkit";
+import { chunk, compact, Semaphore } from "es-toolkit";
 
 import { buildLesson, getRetiredVersions } from "./buildLesson";
 import { hashFile } from "./digests";
+import { getClipSpeech, getLessonSpeech } from "./getSpeech";
 import {
   CLIP_MANIFEST_NAME,
   type ClipRecord,
@@ -15,18 +16,28 @@ import {
   type LessonRecord,
 } from "./manifests";
 import { type AudioPlan, planAudio, type PlannedClip } from "./planAudio";
-import { encodeClips } from "./signal/ffmpeg";
+import { encodeClips, MAX_BATCH_SIZE } from "./signal/ffmpeg";
 import { extractNormalized } from "./signal/samples";
-import { synthesizeSpeech } from "./synthesis/synthesizeSpeech";
-import type { AudioBuildOptions, AudioBuildResult, AudioInput, StagedFile } from "./types";
+import type {
+  AudioBuildOptions,
+  AudioBuildResult,
+  AudioInput,
+  AudioProblem,
+  StagedFile,
+} from "./types";
+import {
+  MAX_CLIP_RECORDING_MS,
+  MAX_LESSON_RECORDING_MS,
+  validateRecording,
+} from "./validateRecording";
 
 const MAX_PROCESS_COUNT = 3;
-const CLIP_BATCH_SIZE = 50;
 
 type BuildContext = {
   /** Returns the path to write in place of `targetPath`. */
   stageFile: (targetPath: string) => string;
   onProgress: AudioBuildOptions["onProgress"];
+  problems: AudioProblem[];
 };
 
 /** Builds the audio whose source has changed, and writes nothing outside `stagingDirectory`. */
@@ -35,7 +46,8 @@ export async function buildAudio(
   { stagingDirectory, onProgress }: AudioBuildOptions,
 ): Promise<AudioBuildResult> {
   const plan = await planAudio(input);
-  if (plan.problems.length > 0) return { isValid: false, problems: plan.problems };
+  const problems = [...plan.problems, ...(await validateRecordings(plan))];
+  if (problems.length > 0) return { isValid: false, problems };
 
   const stagedFiles: StagedFile[] = [];
   const stageFile = (targetPath: string) => {
@@ -43,8 +55,14 @@ export async function buildAudio(
     stagedFiles.push({ stagedPath, targetPath });
     return stagedPath;
   };
-  const lessons = await buildLessons(plan, { stageFile, onProgress });
-  const clips = await buildClips(plan.clips, { stageFile, onProgress });
+  const context = { stageFile, onProgress, problems };
+  const lessons = await buildLessons(plan, context);
+  // After a failure nothing is kept, so only the clips that can add a problem are worth building.
+  const clips = await buildClips(
+    plan.clips.filter(({ recording }) => problems.length === 0 || recording),
+    context,
+  );
+  if (problems.length > 0) return { isValid: false, problems };
 
   const retiredVersions = getRetiredVersions(lessons, plan.previousManifest);
   const stageManifest = (name: string, text: string) =>
@@ -55,25 +73,48 @@ export async function buildAudio(
   return { isValid: true, audio: { lessons, clips }, stagedFiles, obsoletePaths };
 }
 
-function buildLessons(plan: AudioPlan, context: BuildContext): Promise<LessonRecord[]> {
+async function validateRecordings({ lessons, clips }: AudioPlan): Promise<AudioProblem[]> {
+  const items = [
+    ...lessons.map((lesson) => ({ ...lesson, maxDurationMs: MAX_LESSON_RECORDING_MS })),
+    ...clips.map((clip) => ({ ...clip, maxDurationMs: MAX_CLIP_RECORDING_MS })),
+  ];
+  const problems = await mapConcurrently(
+    items,
+    async ({ recording, currentRecord, maxDurationMs }) => {
+      if (!recording || currentRecord) return null;
+      const message = await validateRecording(recording.path, maxDurationMs);
+      return message ? { file: recording.file, row: null, message } : null;
+    },
+  );
+  return compact(problems);
+}
+
+async function buildLessons(plan: AudioPlan, context: BuildContext): Promise<LessonRecord[]> {
   const totalCount = plan.lessons.filter(({ currentRecord }) => !currentRecord).length;
   let doneCount = 0;
-  return mapConcurrently(plan.lessons, async (lesson) => {
+  const records = await mapConcurrently(plan.lessons, async (lesson) => {
     if (lesson.currentRecord) return { ...lesson.currentRecord, id: lesson.id };
-    const segments = await synthesizeSpeech(lesson.sentences);
-    const outputPath = context.stageFile(lesson.targetPath);
-    const record = await buildLesson(lesson, segments, outputPath, plan.previousManifest);
+    const { segments, problems } = await getLessonSpeech(lesson);
+    context.problems.push(...problems);
     context.onProgress({ stage: "lessons", doneCount: ++doneCount, totalCount });
-    return record;
+    if (problems.length > 0) return null;
+    return buildLesson(
+      lesson,
+      segments,
+      context.stageFile(lesson.targetPath),
+      plan.previousManifest,
+    );
   });
+  return compact(records);
 }
 
 async function buildClips(clips: PlannedClip[], context: BuildContext): Promise<ClipRecord[]> {
   const staleClips = clips.filter(({ currentRecord }) => !currentRecord);
   const builtRecords = new Map<string, ClipRecord>();
-  await mapConcurrently(chunk(staleClips, CLIP_BATCH_SIZE), async (batch) => {
-    const segments = await synthesizeSpeech(batch);
-    const jobs = zip(batch, segments).map(([clip, { samples, cut }]) => ({
+  await mapConcurrently(chunk(staleClips, MAX_BATCH_SIZE), async (batch) => {
+    const { segments, problems } = await getClipSpeech(batch);
+    context.problems.push(...problems);
+    const jobs = segments.map(([clip, { samples, cut }]) => ({
       clip,
       samples: extractNormalized(samples, cut),
       outputPath: context.stageFile(clip.targetPath),
@@ -96,6 +137,7 @@ async function buildClips(clips: PlannedClip[], context: BuildContext): Promise<
   return compact(clips.map((clip) => clip.currentRecord ?? builtRecords.get(clip.audioKey)));
 }
 
+/** A rejected callback keeps its permit, so the queued items of a failed build do not start. */
 function mapConcurrently<TItem, TResult>(
   items: TItem[],
   callback: (item: TItem) => Promise<TResult>,

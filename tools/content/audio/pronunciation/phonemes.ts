@@ -20,6 +20,8 @@ const ARPABET_BY_IPA: Record<string, string> = {
 const IPA_SYMBOLS_BY_LENGTH = Object.keys(ARPABET_BY_IPA).sort((a, b) => b.length - a.length);
 const IPA_SYMBOL_PATTERN = new RegExp(`${IPA_SYMBOLS_BY_LENGTH.join("|")}|.`, "gu");
 
+export const ALL_PHONEMES = [...VOWELS, ...CONSONANTS];
+
 export class PhonemeError extends Error {}
 
 export function removeStress(phoneme: string): string {

@@ -1,7 +1,9 @@
-import { groupBy, sortBy, uniqBy } from "es-toolkit";
+import { sortBy, uniqBy } from "es-toolkit";
 
 import { FORM_LABELS } from "@/src/domain/content";
 
+import { groupByKeys } from "../../collections";
+import { getEndOffset, tokenize } from "../../text/tokenize";
 import type { AudioProblem, ClipInput, PronunciationRow, WordInput } from "../types";
 import {
   convertIpaToPhonemes,
@@ -10,7 +12,7 @@ import {
   PhonemeError,
   type Phonemes,
 } from "./phonemes";
-import { findPunctuation, findWordRanges, type Utterance } from "./utterance";
+import { findPunctuation, type Utterance } from "./utterance";
 
 const OVERRIDE_FORMS = ["", "base", ...FORM_LABELS];
 
@@ -28,8 +30,8 @@ export class Pronouncer {
   constructor(overrideRows: PronunciationRow[], clips: ClipInput[]) {
     overrideRows.forEach((row) => this.addOverride(row));
     const wordClips = clips.filter((clip) => !clip.isExample);
-    const clipsByText = groupBy(wordClips, (clip) => clip.text.toLowerCase());
-    for (const [text, [first, ...others]] of Object.entries(clipsByText)) {
+    const clipsByText = groupByKeys(wordClips, (clip) => [clip.text.toLowerCase()]);
+    for (const [text, [first, ...others]] of clipsByText) {
       if (first && others.every(({ word }) => word.phonetic === first.word.phonetic)) {
         this.unambiguousEntries.set(text, first.word);
       }
@@ -52,24 +54,15 @@ export class Pronouncer {
     // The range of a separated phrase ("look it up") covers more words than its phonetic.
     const wordText = text.slice(wordStart, wordEnd);
     const isSeparated = wordText.split(" ").length > word.phonetic.split(/[\s-]/).length;
-    const words = findWordRanges(text)
-      .filter(([start, end]) => isSeparated || end <= wordStart || start >= wordEnd)
-      .map((range) => this.findEntry(text, range));
+    const words = tokenize(text)
+      .filter((token) => token.isWord)
+      .filter((token) => isSeparated || getEndOffset(token) <= wordStart || token.offset >= wordEnd)
+      .map<LocatedWord>((token) => ({
+        range: [token.offset, getEndOffset(token)],
+        entry: this.unambiguousEntries.get(token.surface.toLowerCase()) ?? null,
+      }));
     if (!isSeparated) words.push({ range: word.range, entry: word });
     return this.pronounceWords(text, sortBy(words, [({ range }) => range[0]]));
-  }
-
-  private findEntry(text: string, [start, end]: [number, number]): LocatedWord {
-    const ranges: [number, number][] = [
-      [start, end + 1],
-      [start, end],
-    ];
-    // The longer range finds an abbreviation with its full stop.
-    for (const range of ranges.filter((candidate) => candidate[1] <= text.length)) {
-      const entry = this.unambiguousEntries.get(text.slice(...range).toLowerCase());
-      if (entry) return { range, entry };
-    }
-    return { range: [start, end], entry: null };
   }
 
   private pronounceWords(text: string, words: LocatedWord[]): Utterance {

@@ -10,13 +10,6 @@ export type UtteranceWord = {
 
 export type Utterance = UtteranceWord[];
 
-const WORD_PATTERN = /[\p{L}\p{N}]+(?:(?:['-]|(?<=\d)[.,:](?=\d))[\p{L}\p{N}]+)*/gu;
-
-/** For text that has no tokens: examples and transcripts. */
-export function findWordRanges(text: string): [number, number][] {
-  return [...text.matchAll(WORD_PATTERN)].map(({ index, 0: word }) => [index, index + word.length]);
-}
-
 /** Reduces the text between two words to the mark that decides the pause and the intonation. */
 export function findPunctuation(separator: string): string {
   return /[.!?]/.exec(separator)?.[0] ?? (/[,;:()–—…]| - /.test(separator) ? "," : "");

@@ -1,12 +1,18 @@
 import { readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 
+import { z } from "zod";
+
 import { BIT_RATE, SAMPLE_RATE_HZ } from "@/src/domain/audioFormat";
 
-import { runProgram, withTemporaryDirectory } from "../runProgram";
+import { getRequiredAt } from "../../collections";
+import { MissingProgramError, runProgram, withTemporaryDirectory } from "../runProgram";
 
 /** LAME and the decoder together delay the signal by 1105 samples, unless a Xing header says so. */
 export const ENCODER_DELAY_MS = 46;
+
+/** Files for one ffmpeg process, well inside the limit on open files. */
+export const MAX_BATCH_SIZE = 50;
 
 const CLIP_BIT_RATE = 40_000;
 const PCM_OPTIONS = ["-f", "f32le", "-ac", "1", "-ar", `${SAMPLE_RATE_HZ}`];
@@ -22,10 +28,15 @@ const LESSON_OPTIONS = [
 ];
 const CLIP_OPTIONS = [...MP3_OPTIONS, "-b:a", `${CLIP_BIT_RATE}`];
 
+const probeSchema = z.object({
+  streams: z.tuple([z.object({ channels: z.number().positive() })]),
+  format: z.object({ duration: z.coerce.number() }),
+});
+
 type Conversion = { inputPath: string; outputPath: string };
 
 /** One process converts the whole batch, because ffmpeg takes longer to start than to convert a clip. */
-export async function convertFiles(
+async function convertFiles(
   conversions: Conversion[],
   inputOptions: string[],
   outputOptions: string[],
@@ -59,6 +70,10 @@ export function decodeFiles(inputPaths: string[]): Promise<Float32Array[]> {
   });
 }
 
+export async function decodeFile(inputPath: string): Promise<Float32Array> {
+  return getRequiredAt(await decodeFiles([inputPath]), 0);
+}
+
 export type EncodingJob = { samples: Float32Array; outputPath: string };
 
 export function encodeSamples(jobs: EncodingJob[], outputOptions: string[]): Promise<void> {
@@ -80,4 +95,19 @@ export function encodeLesson(job: EncodingJob): Promise<void> {
 
 export function encodeClips(jobs: EncodingJob[]): Promise<void> {
   return encodeSamples(jobs, CLIP_OPTIONS);
+}
+
+/** Reads only the header. Returns null when the file holds no audio that ffmpeg can decode. */
+export async function probeDurationMs(filePath: string): Promise<number | null> {
+  try {
+    const output = await runProgram("ffprobe", [
+      ...["-v", "error", "-select_streams", "a:0", "-of", "json"],
+      ...["-show_entries", "stream=channels:format=duration", path.resolve(filePath)],
+    ]);
+    const probe = probeSchema.safeParse(JSON.parse(output));
+    return probe.success ? Math.round(probe.data.format.duration * 1000) : null;
+  } catch (error) {
+    if (error instanceof MissingProgramError) throw error;
+    return null;
+  }
 }

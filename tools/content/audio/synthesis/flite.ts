@@ -1,8 +1,10 @@
 import path from "node:path";
 
+import type { Phonemes } from "../pronunciation/phonemes";
 import { runProgram } from "../runProgram";
 import {
   parseSegments,
+  PAUSE,
   type PhoneSegment,
   type SynthesizedFile,
   type SynthesizerWord,
@@ -36,4 +38,12 @@ function formatSsmlWord({ token, phonemes }: SynthesizerWord, index: number): st
   // flite speaks adjacent words with equal ph attributes only once, as in "maybe, maybe".
   const padding = index % 2 === 0 ? "" : " ";
   return phonemes ? `<phoneme ph="${padding}${phonemes.join(" ")}">${token}</phoneme>` : token;
+}
+
+/** Applies flite's rules for spelling, numerals and abbreviations. */
+export async function predictPhonemes(word: string): Promise<Phonemes> {
+  const output = await runProgram("flite", ["-psdur", "-t", word, "-o", "none"]);
+  return parseSegments(output)
+    .map(({ name }) => name)
+    .filter((name) => name !== PAUSE);
 }

@@ -4,7 +4,7 @@ import type { Phonemes } from "../pronunciation/phonemes";
 import type { Utterance } from "../pronunciation/utterance";
 import type { TimeRange } from "../types";
 
-const PAUSE = "pau";
+export const PAUSE = "pau";
 const MAX_ANTICIPATION_MS = 30;
 const MAX_DECAY_MS = 120;
 
