@@ -45,7 +45,7 @@ export function useLookupHistory(firstLookup: WordLookup): LookupHistory {
   useEffect(() => {
     void wordPlayer.play(firstAudioKey);
     return wordPlayer.stop;
-  }, [wordPlayer, firstAudioKey]);
+  }, [wordPlayer, firstAudioKey, lookupKey]);
 
   return {
     pageKind: page.kind,

@@ -29,3 +29,16 @@ export function buildProgress(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildNewWord(overrides = {}) {
+  return {
+    wordId: "library",
+    addedAt: 0,
+    correctCount: 0,
+    wrongCount: 0,
+    lastTestedAt: null,
+    mastery: 0,
+    studySeconds: 0,
+    ...overrides,
+  };
+}

@@ -1,0 +1,58 @@
+import { screen } from "@testing-library/react-native";
+
+import { renderApp } from "@/src/testFixtures/renderApp";
+
+async function openDictionary() {
+  const { user, services } = await renderApp();
+  await user.press(screen.getByRole("tab", { name: "Dictionary" }));
+  const search = (query) => user.paste(screen.getByLabelText("Search the dictionary"), query);
+  return { user, services, search };
+}
+
+test("browses from A when the search box is empty", async () => {
+  await openDictionary();
+
+  expect(await screen.findByRole("button", { name: "Pronounce a little" })).toBeOnTheScreen();
+});
+
+test("browses a unit's key words", async () => {
+  const { user } = await openDictionary();
+
+  await user.press(screen.getByRole("radio", { name: "Units" }));
+
+  expect(await screen.findByRole("heading", { name: /^Key words/ })).toBeOnTheScreen();
+});
+
+test("finds a word that only locked lessons use", async () => {
+  const { search } = await openDictionary();
+
+  await search("chee");
+
+  expect(await screen.findByRole("button", { name: /^cheetah/ })).toBeOnTheScreen();
+});
+
+test("opens a result at the form that matched", async () => {
+  const { user, search } = await openDictionary();
+  await search("went");
+
+  await user.press(await screen.findByRole("button", { name: /^go \/.*past tense went$/ }));
+
+  expect(screen.getByRole("heading", { name: "Other forms" })).toBeOnTheScreen();
+});
+
+test.each(["%", "("])("shows the no-match message for %s", async (query) => {
+  const { search } = await openDictionary();
+
+  await search(query);
+
+  expect(await screen.findByText("Not in this book's word list.")).toBeOnTheScreen();
+});
+
+test("returns to browsing when the search is cleared", async () => {
+  const { user, search } = await openDictionary();
+  await search("lib");
+
+  await user.press(screen.getByRole("button", { name: "Clear the search" }));
+
+  expect(screen.getByRole("radio", { name: "A", checked: true })).toBeOnTheScreen();
+});

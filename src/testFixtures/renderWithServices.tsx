@@ -1,0 +1,47 @@
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { render, userEvent } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
+
+import { ServicesContext } from "@/src/hooks/useServices";
+
+import { createTestServices } from "./createTestServices";
+
+const ROUTE_NAMES = ["Reader", "WordTest", "Spelling"];
+
+const Stack = createNativeStackNavigator();
+const EmptyScreen = () => null;
+
+/** Renders one component as the first screen of a stack whose other screens are empty. */
+export async function renderWithServices(element, services?) {
+  services ??= await createTestServices();
+  const navigationRef = createNavigationContainerRef();
+
+  function Providers({ children }) {
+    return (
+      <I18nextProvider i18n={services.i18n}>
+        <ServicesContext value={services}>
+          <QueryClientProvider client={services.queryClient}>
+            <NavigationContainer ref={navigationRef}>
+              <Stack.Navigator>
+                <Stack.Screen name="Tabs">{() => children}</Stack.Screen>
+                {ROUTE_NAMES.map((name) => (
+                  <Stack.Screen key={name} name={name} component={EmptyScreen} />
+                ))}
+              </Stack.Navigator>
+            </NavigationContainer>
+          </QueryClientProvider>
+        </ServicesContext>
+      </I18nextProvider>
+    );
+  }
+
+  const { rerender, unmount } = await render(element, { wrapper: Providers });
+  return {
+    user: userEvent.setup(),
+    rerender,
+    unmount,
+    getCurrentRoute: () => navigationRef.getCurrentRoute(),
+  };
+}
