@@ -1,5 +1,22 @@
 import type { Book } from "./book";
-import { getSenses, type Sense, type Word, type WordForm } from "./content";
+import {
+  getSenses,
+  type FormLabel,
+  type PartOfSpeech,
+  type Sense,
+  type Word,
+  type WordForm,
+} from "./content";
+
+const PART_OF_SPEECH_BY_FORM: Partial<Record<FormLabel, PartOfSpeech>> = {
+  plural: "noun",
+  thirdPerson: "verb",
+  past: "verb",
+  pastParticiple: "verb",
+  presentParticiple: "verb",
+  comparative: "adjective",
+  superlative: "adjective",
+};
 
 /** What to show of an entry. A `WordToken` is one. */
 export type WordLookup = {
@@ -22,8 +39,8 @@ export type WordEntry = {
 export function resolveLookup(book: Book, lookup: WordLookup): WordEntry {
   const word = book.getWord(lookup.wordId);
   const senses = getSenses(word);
-  const sense = senses[lookup.senseIndex ?? 0] ?? word;
   const form = word.forms.find((_, index) => index === lookup.formIndex);
+  const sense = findSense(senses, lookup.senseIndex, form) ?? word;
   return {
     word,
     sense,
@@ -32,4 +49,10 @@ export function resolveLookup(book: Book, lookup: WordLookup): WordEntry {
     otherForms: word.forms.filter((candidate) => candidate !== form),
     phrase: lookup.phraseId ? book.getWord(lookup.phraseId) : undefined,
   };
+}
+
+/** Without a `senseIndex` the form decides: "answered" is the verb, though "answer" is first a noun. */
+function findSense(senses: Sense[], senseIndex?: number, form?: WordForm): Sense | undefined {
+  if (senseIndex !== undefined) return senses[senseIndex];
+  return form && senses.find(({ pos }) => pos === PART_OF_SPEECH_BY_FORM[form.label]);
 }

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
-import { createContext, use, useEffect, useRef, type ReactNode } from "react";
+import { createContext, use, useEffect, useRef, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -42,11 +42,22 @@ export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
   const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
   const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + spacing.lg;
   const closeSheet = () => sheetRef.current?.close();
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
+
+  const measuredFooter = (
+    <View
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+      style={[styles.content, styles.footer, { paddingBottom: bottomPadding }]}
+    >
+      {footer}
+    </View>
+  );
 
   return (
     <Modal
@@ -64,7 +75,7 @@ export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
           onPress={closeSheet}
           style={StyleSheet.absoluteFill}
         />
-        <FooterContext value={footer}>
+        <FooterContext value={measuredFooter}>
           <BottomSheet
             ref={sheetRef}
             enablePanDownToClose
@@ -79,11 +90,11 @@ export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
             style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
             onClose={onClose}
           >
-            <BottomSheetScrollView ref={scrollRef} enableFooterMarginAdjustment={Boolean(footer)}>
+            <BottomSheetScrollView ref={scrollRef}>
               <View
                 style={[
                   styles.content,
-                  { paddingBottom: footer ? spacing.sm : insets.bottom + spacing.lg },
+                  { paddingBottom: footer ? footerHeight + spacing.md : bottomPadding },
                 ]}
               >
                 {children}
@@ -101,15 +112,7 @@ function SheetHandle() {
 }
 
 function SheetFooter(props: BottomSheetFooterProps) {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <BottomSheetFooter {...props}>
-      <View style={[styles.content, styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
-        {use(FooterContext)}
-      </View>
-    </BottomSheetFooter>
-  );
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -128,5 +131,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   content: { paddingHorizontal: spacing.lg + spacing.xs },
-  footer: { paddingTop: spacing.sm, backgroundColor: colors.card },
+  footer: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+    backgroundColor: colors.card,
+  },
 }));

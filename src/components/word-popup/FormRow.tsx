@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { AccentPhonetics } from "@/src/components/word/AccentPhonetics";
+import { Phonetic } from "@/src/components/word/Phonetic";
 import { SpeakerIcon } from "@/src/components/word/SpeakerIcon";
 import type { WordForm } from "@/src/domain/content";
 import { useWordPlayer } from "@/src/hooks/usePlayer";
@@ -25,12 +26,15 @@ export function FormRow({ form }: Props) {
       style={styles.row}
     >
       <View style={styles.texts}>
-        <Text variant="caption" isSecondary>
-          {label}
-        </Text>
-        <Text variant="heading">{form.text}</Text>
-        {form.expansion !== null && <Text>{`= ${form.expansion}`}</Text>}
-        <AccentPhonetics pronunciation={form} />
+        <View style={styles.name}>
+          <Text variant="caption" isSecondary>
+            {label}
+          </Text>
+          <Text variant="heading">{form.text}</Text>
+          {form.expansion !== null && <Text>{`= ${form.expansion}`}</Text>}
+          {form.phoneticUs === null && <Phonetic phonetic={form.phonetic} />}
+        </View>
+        {form.phoneticUs !== null && <AccentPhonetics pronunciation={form} />}
       </View>
       <SpeakerIcon audioKey={form.audioKey} />
     </Touchable>
@@ -41,13 +45,13 @@ const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_TARGET,
     paddingRight: spacing.lg,
-    paddingVertical: spacing.xxs,
+    paddingVertical: spacing.xs,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,
   },
-  texts: {
-    flex: 1,
+  texts: { flex: 1 },
+  name: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -1,10 +1,11 @@
+import { uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ViewProps } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
-import type { Sense, Word, WordForm } from "@/src/domain/content";
+import { getSenses, type Sense, type Word, type WordForm } from "@/src/domain/content";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { spacing } from "@/src/theme/metrics";
 
@@ -14,7 +15,7 @@ import { useAccentColors } from "./useAccentColors";
 
 type Props = Pick<ViewProps, "accessibilityActions" | "onAccessibilityAction"> & {
   word: Word;
-  /** Defaults to the word's main sense. */
+  /** Shown before the word's other senses. Defaults to its main sense. */
   sense?: Sense;
   /** Named under the meaning. */
   form?: WordForm;
@@ -39,6 +40,10 @@ export function WordRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const accentColors = useAccentColors();
+  const meanings = uniq([sense, ...getSenses(word)])
+    .map(({ pos, zh }) => `${t(`word.partOfSpeechAbbreviations.${pos}`)} ${zh}`)
+    .join("；");
+
   return (
     <View style={styles.row}>
       <Touchable style={styles.target} {...touchableProps}>
@@ -51,8 +56,8 @@ export function WordRow({
             <Phonetic phonetic={word.phonetic} style={styles.phonetic} />
           </View>
           <View style={styles.subline}>
-            <Text isSecondary style={styles.meaning}>
-              {`${t(`word.partOfSpeechAbbreviations.${sense.pos}`)} ${sense.zh}`}
+            <Text isSecondary numberOfLines={1} style={styles.meaning}>
+              {meanings}
             </Text>
             {detail}
           </View>

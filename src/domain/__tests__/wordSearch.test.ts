@@ -52,6 +52,10 @@ test("returns the form that matched", () => {
   expect(resolveLookup(book, searchWords("went")[0]).form.text).toBe("went");
 });
 
+test("shows the verb sense for a past form of a word that is first a noun", () => {
+  expect(resolveLookup(book, searchWords("answered")[0]).sense.pos).toBe("verb");
+});
+
 test("returns the sense whose meaning matched", () => {
   const lookup = searchWords("回答").find(({ wordId }) => wordId === "answer");
 
