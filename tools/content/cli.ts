@@ -3,12 +3,13 @@ import path from "node:path";
 import { Command, InvalidArgumentError, Option } from "commander";
 
 import { buildAudio } from "./audio/buildAudio";
+import { runAlign, runListen } from "./audio/commands";
 import { readBuiltAudio } from "./audio/readBuiltAudio";
 import { buildBook } from "./commands/buildBook";
 import { checkBook } from "./commands/checkBook";
 import { createProgressReporter, reportResult } from "./commands/reporting";
 import { Diagnostics } from "./diagnostics";
-import type { BookOptions } from "./options";
+import { type BookOptions, getLessonAudioDirectory } from "./options";
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, "../..");
 
@@ -65,6 +66,26 @@ addBookCommand("check", "validate the tables, and fail if the built output is st
     reportResult(await checkBook(options, { readBuiltAudio, diagnostics }), diagnostics);
   },
 );
+
+program
+  .command("align")
+  .description("print the start and end of each sentence in a recording, as JSON")
+  .argument("<recording>", "an MP3, M4A, WAV or FLAC file", resolvePath)
+  .argument("<transcript>", "a text file with one sentence a line", resolvePath)
+  .option("--clips <directory>", "write each sentence as an MP3 to listen to", resolvePath)
+  .action((recordingPath: string, transcriptPath: string, options: { clips?: string }) =>
+    runAlign(recordingPath, transcriptPath, { clipsDirectory: options.clips }),
+  );
+
+program
+  .command("listen")
+  .description("write each sentence of a built lesson as an MP3")
+  .argument("<lessonId>", "an id from lessons.csv")
+  .argument("<directory>", "the directory for the MP3 files", resolvePath)
+  .addOption(contentOption)
+  .action((lessonId: string, directory: string, options: { contentDirectory: string }) =>
+    runListen(getLessonAudioDirectory(options.contentDirectory), lessonId, directory),
+  );
 
 program.parseAsync().catch((error: unknown) => {
   console.error(`error: ${error instanceof Error ? error.message : String(error)}`);
