@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ClozeButton } from "@/src/components/cloze/ClozeButton";
+import { ClozeExercise } from "@/src/components/cloze/ClozeExercise";
 import { PlayerPanel } from "@/src/components/player/PlayerPanel";
 import { WordPopup } from "@/src/components/word-popup/WordPopup";
 import type { Lesson } from "@/src/domain/content";
@@ -9,6 +11,7 @@ import { useLessonPlayer } from "@/src/hooks/usePlayer";
 import { useReaderSession } from "@/src/hooks/useReaderSession";
 import { useRecitation } from "@/src/hooks/useRecitation";
 import { useSetting, useUpdateSettings } from "@/src/hooks/useSettings";
+import { MAX_COLUMN_WIDTH } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
 
 import { DownloadBanner } from "./DownloadBanner";
@@ -31,6 +34,7 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
   const { playLesson } = useReaderSession(lesson, targetSentenceId);
   const recitation = useRecitation();
   const [lookup, setLookup] = useState<WordLookup | null>(null);
+  const [isClozeOpen, setIsClozeOpen] = useState(false);
   const isHintDismissed = useSetting("isLookupHintDismissed");
   const updateSettings = useUpdateSettings();
 
@@ -52,6 +56,21 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
     recitation.setConcealment("initials");
   }
 
+  function startCloze() {
+    lessonPlayer.setShadowing(null);
+    setLookup(null);
+    setIsClozeOpen(true);
+  }
+
+  if (isClozeOpen) {
+    return (
+      <View style={styles.clozeColumn}>
+        <ReaderHeader lesson={lesson} />
+        <ClozeExercise lesson={lesson} onExit={() => setIsClozeOpen(false)} />
+      </View>
+    );
+  }
+
   return (
     <View style={styles.columns}>
       <View style={styles.textColumn}>
@@ -62,7 +81,9 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
             onStartRecitation={startRecitation}
           />
         </ReaderHeader>
-        <ReaderToolbar recitation={recitation} />
+        <ReaderToolbar recitation={recitation}>
+          <ClozeButton unitNumber={lesson.unit} onPress={startCloze} />
+        </ReaderToolbar>
         <SentenceList
           lesson={lesson}
           targetSentenceId={targetSentenceId}
@@ -89,4 +110,5 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: "row", justifyContent: "center" },
   textColumn: { flex: 1, maxWidth: MAX_TEXT_WIDTH },
+  clozeColumn: { flex: 1, width: "100%", maxWidth: MAX_COLUMN_WIDTH, alignSelf: "center" },
 });

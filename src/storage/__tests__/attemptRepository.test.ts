@@ -19,7 +19,10 @@ async function createRepositories({ createId } = {}) {
   return {
     ...newWords,
     ...createProgressRepository(database, getTime),
-    ...createAttemptRepository(database, { getTime, createId: createId ?? (() => `id-${++idCount}`) }),
+    ...createAttemptRepository(database, {
+      getTime,
+      createId: createId ?? (() => `id-${++idCount}`),
+    }),
     listAttempts: () => database.read((db) => db.select().from(testAttempts)),
   };
 }
@@ -32,7 +35,14 @@ test("saves an attempt for an answer", async () => {
   await recordAnswers({ kind: "spelling", lessonId: "lesson", answers: [WRONG_ANSWER] });
 
   expect(await listAttempts()).toEqual([
-    { id: "id-1", kind: "spelling", wordId: "library", lessonId: "lesson", correct: false, at: TIME },
+    {
+      id: "id-1",
+      kind: "spelling",
+      wordId: "library",
+      lessonId: "lesson",
+      correct: false,
+      at: TIME,
+    },
   ]);
 });
 
@@ -68,7 +78,9 @@ test("does not add an answered word to New Words", async () => {
 test("saves nothing of a batch whose last answer fails", async () => {
   const repositories = await createRepositories({ createId: () => "duplicate-id" });
 
-  await expect(repositories.recordAnswers(buildBatch(RIGHT_ANSWER, RIGHT_ANSWER))).rejects.toThrow();
+  await expect(
+    repositories.recordAnswers(buildBatch(RIGHT_ANSWER, RIGHT_ANSWER)),
+  ).rejects.toThrow();
 
   expect(await repositories.listAttempts()).toEqual([]);
   expect(await repositories.listNewWords()).toMatchObject([{ correctCount: 0 }]);

@@ -172,7 +172,10 @@ test("falls back to other words when no word of the sentence has three of its cl
     loadTokens: () => tokens,
   });
 
-  const [blank] = createCloze(smallBook, "lesson", { previousBlanks: [], getRandom: createSeededRandom(1) });
+  const [blank] = createCloze(smallBook, "lesson", {
+    previousBlanks: [],
+    getRandom: createSeededRandom(1),
+  });
 
   expect(new Set(blank.options)).toEqual(new Set(wordIds));
 });

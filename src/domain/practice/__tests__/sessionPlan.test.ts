@@ -33,7 +33,11 @@ function listLessonWordIds({ sentenceIds }) {
 test.each([
   ["the first free lesson without progress", [], firstLesson],
   ["the most recent lesson", [buildProgress({ lessonId: secondLesson.id })], secondLesson],
-  ["a free lesson when the recent one is locked", [buildProgress({ lessonId: lockedLesson.id })], firstLesson],
+  [
+    "a free lesson when the recent one is locked",
+    [buildProgress({ lessonId: lockedLesson.id })],
+    firstLesson,
+  ],
 ])("takes the words of %s", (_title, progress, expectedLesson) => {
   const wordIds = listAskedWordIds("test", { kind: "newWords" }, { progress });
 

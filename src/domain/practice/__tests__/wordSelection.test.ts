@@ -94,7 +94,10 @@ test.each([
 test("does not repeat a word that is in both pools", () => {
   const newWords = buildNewWords(12);
 
-  const sessions = selectSessions({ newWords, lessonWordIds: newWords.map(({ wordId }) => wordId) });
+  const sessions = selectSessions({
+    newWords,
+    lessonWordIds: newWords.map(({ wordId }) => wordId),
+  });
 
   expect(Math.max(...sessions.map(getMaxOccurrenceCount))).toBe(1);
 });
