@@ -1,9 +1,11 @@
 import * as about from "./messages/about";
 import * as cloze from "./messages/cloze";
 import * as common from "./messages/common";
+import * as dictation from "./messages/dictation";
 import * as dictionary from "./messages/dictionary";
 import * as downloads from "./messages/downloads";
 import * as home from "./messages/home";
+import * as mistakes from "./messages/mistakes";
 import * as newWords from "./messages/newWords";
 import * as parentalGate from "./messages/parentalGate";
 import * as playback from "./messages/playback";
@@ -13,6 +15,7 @@ import * as progress from "./messages/progress";
 import * as reader from "./messages/reader";
 import * as settings from "./messages/settings";
 import * as spelling from "./messages/spelling";
+import * as unitReview from "./messages/unitReview";
 import * as unlock from "./messages/unlock";
 import * as word from "./messages/word";
 import * as wordPopup from "./messages/wordPopup";
@@ -23,9 +26,11 @@ export const messageTables = {
   about,
   cloze,
   common,
+  dictation,
   dictionary,
   downloads,
   home,
+  mistakes,
   newWords,
   parentalGate,
   playback,
@@ -35,6 +40,7 @@ export const messageTables = {
   reader,
   settings,
   spelling,
+  unitReview,
   unlock,
   word,
   wordPopup,

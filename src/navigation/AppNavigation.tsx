@@ -4,10 +4,13 @@ import { useTranslation } from "react-i18next";
 
 import { AboutScreen } from "@/src/components/about/AboutScreen";
 import { LicencesScreen } from "@/src/components/about/LicencesScreen";
+import { DictationScreen } from "@/src/components/dictation/DictationScreen";
 import { DownloadsScreen } from "@/src/components/downloads/DownloadsScreen";
+import { MistakesScreen } from "@/src/components/mistakes/MistakesScreen";
 import { SpellingScreen } from "@/src/components/spelling/SpellingScreen";
 import { ReaderScreen } from "@/src/components/reader/ReaderScreen";
 import { ToastHost } from "@/src/components/toast/ToastHost";
+import { UnitReviewScreen } from "@/src/components/unit-review/UnitReviewScreen";
 import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
 import { WordTestScreen } from "@/src/components/word-test/WordTestScreen";
 import { useTheme } from "@/src/theme/useTheme";
@@ -34,6 +37,9 @@ export function AppNavigation() {
         <Stack.Screen name="Licences" component={LicencesScreen} />
         <Stack.Screen name="WordTest" component={WordTestScreen} />
         <Stack.Screen name="Spelling" component={SpellingScreen} />
+        <Stack.Screen name="Dictation" component={DictationScreen} />
+        <Stack.Screen name="UnitReview" component={UnitReviewScreen} />
+        <Stack.Screen name="Mistakes" component={MistakesScreen} />
       </Stack.Navigator>
       <ToastHost />
     </NavigationContainer>

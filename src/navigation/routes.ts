@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { DictationSource } from "@/src/domain/dictation/dictationLists";
 import type { PracticeSource } from "@/src/domain/practice/practiceSource";
 
 export type TabParamList = {
@@ -21,6 +22,10 @@ export type RootStackParamList = {
   Licences: undefined;
   WordTest: { source: PracticeSource };
   Spelling: { source: PracticeSource };
+  /** `source` is selected at first, if it can be dictated. */
+  Dictation: { source: DictationSource };
+  UnitReview: { unitNumber: number };
+  Mistakes: undefined;
 };
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,4 +1,4 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 
 import { computeScore, type Answer, type SavedAnswer } from "@/src/domain/practice/answers";
 import { applyAnswer } from "@/src/domain/practice/mastery";
@@ -41,7 +41,31 @@ export function createAttemptRepository(database: Database, { getTime, createId 
           clozeBestScore: Math.max(clozeBestScore ?? 0, computeScore(answers)),
         }));
       }),
+
+    /** Those of `wordIds` whose latest attempt was wrong, the most recent first. */
+    findIncorrectWords: (wordIds: string[]): Promise<string[]> =>
+      database.read((db) => selectIncorrectWordIds(db, wordIds)),
   };
+}
+
+/**
+ * Seeks each word's latest attempt in the index, so the cost does not grow with the history.
+ * CROSS JOIN fixes SQLite's join order. The answers of one batch share a time, and a wrong one wins.
+ */
+async function selectIncorrectWordIds(db: QueryBuilder, wordIds: string[]): Promise<string[]> {
+  const rows = await db.values<[string]>(sql`
+    SELECT word.value
+    FROM json_each(${JSON.stringify(wordIds)}) AS word
+    CROSS JOIN ${testAttempts} AS latest ON latest.rowid = (
+      SELECT rowid FROM ${testAttempts}
+      WHERE word_id = word.value
+      ORDER BY at DESC, correct
+      LIMIT 1
+    )
+    WHERE NOT latest.correct
+    ORDER BY latest.at DESC, latest.rowid
+  `);
+  return rows.map(([wordId]) => wordId);
 }
 
 async function updateNewWord(db: QueryBuilder, { wordId, isCorrect }: Answer, time: number) {

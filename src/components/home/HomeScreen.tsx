@@ -73,7 +73,7 @@ export function HomeScreen() {
                 const section = rowSections[columnIndex];
                 return (
                   <View key={columnIndex} style={styles.cell}>
-                    {section && <UnitCard {...section} />}
+                    {section && <UnitCard {...section} isReviewVisible={!isFavouritesOnly} />}
                   </View>
                 );
               })}

@@ -6,6 +6,7 @@ import { UnitCover } from "@/src/components/art/UnitCover";
 import { Card } from "@/src/components/ui/Card";
 import { Divider } from "@/src/components/ui/Divider";
 import { Text } from "@/src/components/ui/Text";
+import { UnitReviewLink } from "@/src/components/unit-review/UnitReviewLink";
 import type { Lesson, Unit } from "@/src/domain/content";
 import { spacing } from "@/src/theme/metrics";
 import { useUnitColors } from "@/src/theme/useTheme";
@@ -15,9 +16,10 @@ import { LessonRow } from "./LessonRow";
 type Props = {
   unit: Unit;
   lessons: Lesson[];
+  isReviewVisible: boolean;
 };
 
-export function UnitCard({ unit, lessons }: Props) {
+export function UnitCard({ unit, lessons, isReviewVisible }: Props) {
   const { t } = useTranslation();
   const unitColors = useUnitColors(unit.number);
 
@@ -44,6 +46,7 @@ export function UnitCard({ unit, lessons }: Props) {
           <LessonRow lesson={lesson} />
         </Fragment>
       ))}
+      {isReviewVisible && unit.keyWords.length > 0 && <UnitReviewLink unit={unit} />}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "@/src/theme/metrics";
 import { useUnitColors } from "@/src/theme/useTheme";
 
+import { HomeworkLinks } from "./HomeworkLinks";
 import { PracticeCard } from "./PracticeCard";
 
 export function PracticeCards() {
@@ -30,6 +31,7 @@ export function PracticeCards() {
         colors={greenColors}
         onPress={() => navigation.navigate("Spelling", { source: { kind: "newWords" } })}
       />
+      <HomeworkLinks />
     </View>
   );
 }

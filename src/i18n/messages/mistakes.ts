@@ -1,0 +1,17 @@
+import type { Translation } from "../translation";
+
+export const en = {
+  title: "Mistakes",
+  explanation: "You missed these last time. Get one right and it leaves the list.",
+  emptyTitle: "No mistakes to fix",
+  emptyMessage: "Words you miss in a test, spelling, cloze or dictation wait here for another try.",
+  takeTest: "Take a word test",
+};
+
+export const zh: Translation<typeof en> = {
+  title: "错词本",
+  explanation: "这些单词上次答错了，答对一次就会移出。",
+  emptyTitle: "现在没有错词",
+  emptyMessage: "测试、拼写、完形填空和听写里答错的单词，都会收在这里，方便再练。",
+  takeTest: "做一组单词测试",
+};
