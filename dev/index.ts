@@ -11,10 +11,14 @@ import { createFakeBilling } from "./billing/fakeBilling";
 import { getFakeBillingOptions } from "./billing/fakeBillingOptions";
 import { createBrowserAudioFileStore } from "./browser/browserAudioFileStore";
 import { loadBrowserFonts } from "./browser/loadBrowserFonts";
+import { preventClickThrough } from "./browser/preventClickThrough";
 import { getApiUrl } from "./getApiUrl";
 
 const isBrowser = Platform.OS === "web";
-if (isBrowser) loadBrowserFonts();
+if (isBrowser) {
+  loadBrowserFonts();
+  preventClickThrough();
+}
 
 registerApp({
   apiUrl: getApiUrl(),

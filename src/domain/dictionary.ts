@@ -13,7 +13,7 @@ export function createDictionary(book: Book) {
   const getWordSearch = once(() => createWordSearch(book.getWords()));
   return {
     getConcordance,
-    getWordSearch,
+    searchWords: (query: string) => getWordSearch()(query),
     getLetterSections: once(() => groupWordsByLetter(book.getWords())),
     getUnitSections: once(() => groupWordsByUnit(book, getConcordance())),
     buildLookupIndexes(): void {

@@ -8,12 +8,14 @@ import type { WordLookup } from "./wordLookup";
 
 const NON_LETTER_INITIAL = "#";
 
-export type DictionarySection = { lookups: WordLookup[] } & (
+export type BrowseSection = { lookups: WordLookup[] } & (
   { kind: "letter"; letter: string } | { kind: "keyWords" | "otherWords"; unitNumber: number }
 );
 
+export type DictionarySection = BrowseSection | { kind: "results"; lookups: WordLookup[] };
+
 /** Numerals come last, under "#". */
-export function groupWordsByLetter(words: Word[]): DictionarySection[] {
+export function groupWordsByLetter(words: Word[]): BrowseSection[] {
   const sections = Array.from(indexGroupsBy(words, getInitial), ([letter, letterWords]) => ({
     kind: "letter" as const,
     letter,
@@ -23,7 +25,7 @@ export function groupWordsByLetter(words: Word[]): DictionarySection[] {
 }
 
 /** Each unit's key words, then the other words that the book first uses in that unit. */
-export function groupWordsByUnit(book: Book, concordance: Concordance): DictionarySection[] {
+export function groupWordsByUnit(book: Book, concordance: Concordance): BrowseSection[] {
   const { units } = book.info;
   const keyWordIds = new Set(units.flatMap((unit) => unit.keyWords.map(({ wordId }) => wordId)));
   const otherWordsByUnit = indexGroupsBy(
@@ -35,7 +37,7 @@ export function groupWordsByUnit(book: Book, concordance: Concordance): Dictiona
   );
 
   return units
-    .flatMap(({ number: unitNumber, keyWords }): DictionarySection[] => [
+    .flatMap(({ number: unitNumber, keyWords }): BrowseSection[] => [
       {
         kind: "keyWords",
         unitNumber,

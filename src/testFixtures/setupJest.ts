@@ -6,3 +6,4 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("./bottomSheetDouble"));
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));

@@ -8,21 +8,20 @@ import { WordListCell } from "@/src/components/word/WordListCell";
 import { WordRow } from "@/src/components/word/WordRow";
 import { resolveLookup, type WordLookup } from "@/src/domain/wordLookup";
 import { useBook } from "@/src/hooks/useBook";
-import { useIsNewWord } from "@/src/hooks/useNewWords";
 import { useTheme } from "@/src/theme/useTheme";
 
 type Props = {
   lookup: WordLookup;
+  isNewWord: boolean;
   isFirst: boolean;
   isLast: boolean;
   onOpen: (lookup: WordLookup) => void;
 };
 
-export function DictionaryRow({ lookup, isFirst, isLast, onOpen }: Props) {
+export function DictionaryRow({ lookup, isNewWord, isFirst, isLast, onOpen }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { word, sense, form } = resolveLookup(useBook(), lookup);
-  const isNewWord = useIsNewWord(word.id);
   return (
     <View style={screenStyles.column}>
       <WordListCell isFirst={isFirst} isLast={isLast}>

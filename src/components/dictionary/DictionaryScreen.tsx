@@ -10,9 +10,8 @@ import type { WordLookup } from "@/src/domain/wordLookup";
 import { useDictionary, usePreparedDictionary } from "@/src/hooks/useDictionary";
 import { spacing } from "@/src/theme/metrics";
 
-import { BrowseList } from "./BrowseList";
+import { DictionaryList } from "./DictionaryList";
 import { SearchField } from "./SearchField";
-import { SearchResults } from "./SearchResults";
 
 const BROWSE_MODES = ["letter", "unit"] as const;
 
@@ -23,6 +22,9 @@ export function DictionaryScreen() {
   const [browseMode, setBrowseMode] = useState<(typeof BROWSE_MODES)[number]>("letter");
   const [lookup, setLookup] = useState<WordLookup | null>(null);
   const isSearching = query.trim() !== "";
+  const searchResults = isSearching ? dictionary.searchWords(query) : null;
+  const browseSections =
+    browseMode === "letter" ? dictionary.getLetterSections() : dictionary.getUnitSections();
   usePreparedDictionary();
 
   function openLookup(nextLookup: WordLookup) {
@@ -49,17 +51,11 @@ export function DictionaryScreen() {
         </View>
         <SearchField query={query} onChangeQuery={setQuery} />
       </View>
-      {isSearching ? (
-        <SearchResults query={query} onOpen={openLookup} />
-      ) : (
-        <BrowseList
-          key={browseMode}
-          sections={
-            browseMode === "letter" ? dictionary.getLetterSections() : dictionary.getUnitSections()
-          }
-          onOpen={openLookup}
-        />
-      )}
+      <DictionaryList
+        browseSections={browseSections}
+        searchResults={searchResults}
+        onOpen={openLookup}
+      />
       {lookup && <WordPopup lookup={lookup} onClose={() => setLookup(null)} />}
     </Screen>
   );

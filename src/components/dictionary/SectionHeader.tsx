@@ -14,16 +14,31 @@ export function SectionHeader({ section }: Props) {
   return (
     <View style={screenStyles.column}>
       <View style={styles.header}>
-        {section.kind === "letter" ? (
-          <Text role="heading" variant="heading" isSecondary>
-            {section.letter}
-          </Text>
-        ) : (
-          <UnitSectionTitle section={section} />
-        )}
+        <SectionTitle section={section} />
       </View>
     </View>
   );
+}
+
+function SectionTitle({ section }: Props) {
+  const { t } = useTranslation();
+  switch (section.kind) {
+    case "results":
+      return (
+        <Text aria-live="polite" variant="caption" isSecondary>
+          {t("dictionary.resultCount", { count: section.lookups.length })}
+        </Text>
+      );
+    case "letter":
+      return (
+        <Text role="heading" variant="heading" isSecondary>
+          {section.letter}
+        </Text>
+      );
+    case "keyWords":
+    case "otherWords":
+      return <UnitSectionTitle section={section} />;
+  }
 }
 
 function UnitSectionTitle({

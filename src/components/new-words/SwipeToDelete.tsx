@@ -1,8 +1,8 @@
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useRef, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import Animated, { useAnimatedStyle, type SharedValue } from "react-native-reanimated";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
@@ -30,7 +30,7 @@ export function SwipeToDelete({ onDelete, children }: Props) {
       ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
-      renderRightActions={() => <DeleteBackground />}
+      renderRightActions={(progress) => <DeleteBackground progress={progress} />}
       onSwipeableOpen={deleteRow}
     >
       {children}
@@ -38,17 +38,19 @@ export function SwipeToDelete({ onDelete, children }: Props) {
   );
 }
 
-function DeleteBackground() {
+function DeleteBackground({ progress }: { progress: SharedValue<number> }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  // At rest its colour would show as a fringe at the card's rounded corners.
+  const visibilityStyle = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }));
   return (
-    <View aria-hidden style={styles.background}>
+    <Animated.View aria-hidden style={[styles.background, visibilityStyle]}>
       <Icon icon={Trash2} color={colors.onStatus} />
       <Text variant="label" color={colors.onStatus}>
         {t("newWords.delete")}
       </Text>
-    </View>
+    </Animated.View>
   );
 }
 

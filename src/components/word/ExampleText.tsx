@@ -32,7 +32,7 @@ export function ExampleText({ sense: { exampleEn, exampleZh, exampleRange }, mar
 }
 
 const styles = StyleSheet.create({
-  container: { flexShrink: 1, flexGrow: 1 },
+  container: { flex: 1 },
   english: { fontSize: 17 },
   chinese: { fontSize: 14 },
 });
