@@ -45,7 +45,7 @@ export function Blank({
     empty: colors.secondaryText,
     filled: unitColors.strong,
     right: colors.correct,
-    wrong: colors.text,
+    wrong: colors.correct,
   };
 
   return (
@@ -102,7 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
   empty: { borderColor: colors.divider, backgroundColor: colors.inset },
   selected: { borderColor: colors.brand, backgroundColor: colors.brandSoft },
   right: { borderColor: colors.correctSoft, backgroundColor: colors.correctSoft },
-  wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongSoft },
+  wrong: { borderColor: colors.wrong, backgroundColor: colors.card },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   wrongChoice: { textDecorationLine: "line-through" },
 }));

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { PracticeHeader } from "@/src/components/practice/PracticeHeader";
 import { DownloadBanner } from "@/src/components/reader/DownloadBanner";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
+import { Divider } from "@/src/components/ui/Divider";
 import type { Lesson } from "@/src/domain/content";
 import { useClozeExercise } from "@/src/hooks/useClozeExercise";
 import { useLeaveConfirmation } from "@/src/hooks/useLeaveConfirmation";
@@ -41,6 +42,7 @@ export function ClozeExercise({ lesson, onExit }: Props) {
         closeLabel={t("cloze.exit")}
         onClose={() => leaveConfirmation.requestLeave(onExit)}
       />
+      <Divider />
       <ClozeText lesson={lesson} state={exercise.state} onPressBlank={pressBlank} />
       <DownloadBanner lesson={lesson} />
       {answers && (

@@ -71,7 +71,12 @@ export function ClozeText({ lesson, state, onPressBlank }: Props) {
       contentContainerStyle={styles.content}
     >
       <View onLayout={(event) => recordRowLayout(0, event)} style={styles.instruction}>
-        <Text isSecondary>{t(answers ? "cloze.reviewInstruction" : "cloze.instruction")}</Text>
+        <Text role="heading" variant="heading">
+          {t("cloze.title")}
+        </Text>
+        <Text variant="caption" isSecondary>
+          {t(answers ? "cloze.reviewInstruction" : "cloze.instruction")}
+        </Text>
       </View>
       {book.getSentences(lesson.id).map((sentence, index) => (
         <View key={sentence.id} onLayout={(event) => recordRowLayout(index + 1, event)}>
@@ -115,5 +120,12 @@ function useRowScroll(activeRowIndex: number) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
-  instruction: { paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
+  instruction: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
 });

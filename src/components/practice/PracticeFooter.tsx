@@ -37,5 +37,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    boxShadow: `0 -1px 0 ${colors.divider}`,
   },
 }));

@@ -11,6 +11,7 @@ import { Chip } from "@/src/components/ui/Chip";
 import { Divider } from "@/src/components/ui/Divider";
 import { screenStyles } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
+import type { WordForm } from "@/src/domain/content";
 import {
   computeScore,
   countCorrectAnswers,
@@ -34,9 +35,11 @@ type Props = {
   onRetry: (missedWordIds: string[]) => void;
   /** Offered when no word was missed. */
   onRestart: () => void;
+  /** The form that a word was asked in, when that was not its headword. */
+  getForm?: (wordId: string) => WordForm | undefined;
 };
 
-export function PracticeSummary({ answers, onRetry, onRestart }: Props) {
+export function PracticeSummary({ answers, onRetry, onRestart, getForm }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -60,7 +63,7 @@ export function PracticeSummary({ answers, onRetry, onRestart }: Props) {
     <>
       <ScrollView contentContainerStyle={[screenStyles.column, styles.content]}>
         <ScoreCard answers={answers} />
-        <ResultSection title={t("practice.missedWords")} results={missedWords}>
+        <ResultSection title={t("practice.missedWords")} results={missedWords} getForm={getForm}>
           {addableWordIds.length > 1 && (
             <Chip
               icon={BookmarkPlus}
@@ -69,7 +72,11 @@ export function PracticeSummary({ answers, onRetry, onRestart }: Props) {
             />
           )}
         </ResultSection>
-        <ResultSection title={t("practice.correctWords")} results={correctWords} />
+        <ResultSection
+          title={t("practice.correctWords")}
+          results={correctWords}
+          getForm={getForm}
+        />
       </ScrollView>
       <PracticeFooter>
         {missedWordIds.length > 0 ? (
@@ -109,9 +116,13 @@ function ScoreCard({ answers }: Pick<Props, "answers">) {
   );
 }
 
-type SectionProps = { title: string; results: WordResult[]; children?: ReactNode };
+type SectionProps = Pick<Props, "getForm"> & {
+  title: string;
+  results: WordResult[];
+  children?: ReactNode;
+};
 
-function ResultSection({ title, results, children }: SectionProps) {
+function ResultSection({ title, results, getForm, children }: SectionProps) {
   const styles = useStyles();
   if (results.length === 0) return null;
   return (
@@ -126,7 +137,7 @@ function ResultSection({ title, results, children }: SectionProps) {
         {results.map((result, index) => (
           <Fragment key={result.wordId}>
             {index > 0 && <Divider />}
-            <WordResultRow result={result} />
+            <WordResultRow result={result} form={getForm?.(result.wordId)} />
           </Fragment>
         ))}
       </Card>
@@ -135,7 +146,7 @@ function ResultSection({ title, results, children }: SectionProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  content: { paddingVertical: spacing.lg, gap: spacing.sm },
+  content: { paddingVertical: spacing.lg, gap: spacing.md },
   scoreCard: {
     flexDirection: "row",
     alignItems: "center",
@@ -152,6 +163,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     justifyContent: "space-between",
     columnGap: spacing.sm,
   },

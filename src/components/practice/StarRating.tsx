@@ -30,7 +30,7 @@ export function StarRating({ starCount, size }: Props) {
             <Icon icon={Star} size={size} color={artColors.amber} fill={colors.brand} />
           </Animated.View>
         ) : (
-          <Icon key={index} icon={Star} size={size} color={colors.outline} />
+          <Icon key={index} icon={Star} size={size} color={colors.outline} fill={colors.card} />
         ),
       )}
     </View>

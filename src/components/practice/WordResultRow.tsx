@@ -8,6 +8,7 @@ import { Icon } from "@/src/components/ui/Icon";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { Text } from "@/src/components/ui/Text";
 import { WordRow } from "@/src/components/word/WordRow";
+import type { WordForm } from "@/src/domain/content";
 import type { MasteryChange, WordResult } from "@/src/domain/practice/answers";
 import { useBook } from "@/src/hooks/useBook";
 import { useAddNewWords, useIsNewWord } from "@/src/hooks/useNewWords";
@@ -17,17 +18,18 @@ import { useTheme } from "@/src/theme/useTheme";
 
 import { AnswerIcon } from "./AnswerIcon";
 
-type Props = { result: WordResult };
+type Props = { result: WordResult; form: WordForm | undefined };
 
 /** A new word shows its mastery. Any other word can be added when missed, and heard when not. */
-export function WordResultRow({ result: { wordId, isCorrect, mastery } }: Props) {
+export function WordResultRow({ result: { wordId, isCorrect, mastery }, form }: Props) {
   const word = useBook().getWord(wordId);
   const { play } = useWordPlayer();
   const addControl = isCorrect ? undefined : <AddWordControl wordId={wordId} text={word.text} />;
   return (
     <WordRow
       word={word}
-      onPress={() => void play(word.audioKey)}
+      form={form}
+      onPress={() => void play((form ?? word).audioKey)}
       leading={<AnswerIcon isCorrect={isCorrect} />}
       control={mastery ? <MasteryChangeLabel {...mastery} /> : addControl}
     />

@@ -1,27 +1,35 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, TextInput, View } from "react-native";
+import { Platform, StyleSheet, TextInput, View, type TextInputInstance } from "react-native";
 
 import type { Word } from "@/src/domain/content";
-import { extractLetters } from "@/src/domain/practice/spelling";
+import { extractLetters, getHintIndexes } from "@/src/domain/practice/spelling";
 
 import { LetterBoxes, type LetterBox } from "./LetterBoxes";
 
 type Props = {
   word: Word;
   value: string;
-  hintIndexes: number[];
+  wrongAttemptCount: number;
   onChange: (text: string) => void;
   onSubmit: () => void;
 };
 
 /** An invisible text field over the letter boxes. It takes the taps, the keys and the focus. */
-export function SpellingInput({ word, value, hintIndexes, onChange, onSubmit }: Props) {
+export function SpellingInput({ word, value, wrongAttemptCount, onChange, onSubmit }: Props) {
   const { t } = useTranslation();
+  const inputRef = useRef<TextInputInstance>(null);
+  const hintIndexes = getHintIndexes(word, wrongAttemptCount);
   const letters = extractLetters(value);
   const answerLetters = extractLetters(word.text);
   const hint = [...answerLetters].map((letter, index) =>
     hintIndexes.includes(index) ? letter : "_",
   );
+
+  // Brings back a keyboard that the pupil had dismissed.
+  useEffect(() => {
+    if (wrongAttemptCount > 0) inputRef.current?.focus();
+  }, [wrongAttemptCount]);
 
   function getBox(index: number): LetterBox {
     const letter = letters[index];
@@ -36,6 +44,7 @@ export function SpellingInput({ word, value, hintIndexes, onChange, onSubmit }: 
     <View>
       <LetterBoxes text={word.text + letters.slice(answerLetters.length)} getBox={getBox} />
       <TextInput
+        ref={inputRef}
         aria-label={t("spelling.input")}
         accessibilityHint={
           hintIndexes.length > 0 ? t("spelling.hint", { letters: hint.join(" ") }) : undefined
@@ -57,6 +66,8 @@ export function SpellingInput({ word, value, hintIndexes, onChange, onSubmit }: 
         disableFullscreenUI
         returnKeyType="done"
         submitBehavior="submit"
+        // The older name of submitBehavior, and the only one that react-native-web reads.
+        blurOnSubmit={false}
         style={styles.input}
       />
     </View>

@@ -7,7 +7,6 @@ import type { PracticeItemProps } from "@/src/components/practice/PracticeScreen
 import { screenStyles } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import type { Word } from "@/src/domain/content";
-import { getHintIndexes } from "@/src/domain/practice/spelling";
 import { useSpellingAttempts } from "@/src/hooks/useSpellingAttempts";
 import { spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
@@ -60,7 +59,7 @@ export function SpellingView({
               <SpellingInput
                 word={word}
                 value={attempts.input}
-                hintIndexes={getHintIndexes(word, wrongInputs.length)}
+                wrongAttemptCount={wrongInputs.length}
                 onChange={attempts.changeInput}
                 onSubmit={attempts.checkInput}
               />

@@ -94,7 +94,7 @@ function PhoneticButton({ word }: { word: Word }) {
 
 const useStyles = createThemedStyles((colors) => ({
   prompt: {
-    minHeight: 176,
+    minHeight: 192,
     paddingVertical: spacing.md,
     alignItems: "center",
     justifyContent: "center",

@@ -1,0 +1,88 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { render, screen, userEvent, within } from "@testing-library/react-native";
+import { I18nextProvider } from "react-i18next";
+import { Text } from "react-native";
+
+import { SpellingScreen } from "@/src/components/spelling/SpellingScreen";
+import { ToastHost } from "@/src/components/toast/ToastHost";
+import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
+import { WordTestScreen } from "@/src/components/word-test/WordTestScreen";
+import { ServicesContext } from "@/src/hooks/useServices";
+
+import { createTestServices } from "./createTestServices";
+import { openMemoryConnection } from "./memoryStorage";
+import { createSeededRandom } from "./seededRandom";
+
+const Stack = createNativeStackNavigator();
+
+function PreviousScreen() {
+  return <Text role="heading">Previous screen</Text>;
+}
+
+/** Seeded services, with the saved attempts and control over saving them. */
+export async function createPracticeServices() {
+  const connection = await openMemoryConnection();
+  let writeBarrier;
+  const storage = {
+    isFull: false,
+    /** Holds every save until the returned function is called. */
+    blockWrites() {
+      let unblockWrites;
+      writeBarrier = new Promise((resolve) => (unblockWrites = resolve));
+      return unblockWrites;
+    },
+  };
+  async function execute(sql, parameters) {
+    if (sql.startsWith("insert")) {
+      await writeBarrier;
+      if (storage.isFull) throw new Error("database or disk is full");
+    }
+    return connection.execute(sql, parameters);
+  }
+  const services = await createTestServices({
+    device: {
+      getRandom: createSeededRandom(1),
+      openSqlConnection: async () => ({ ...connection, execute }),
+    },
+  });
+  async function listAttempts() {
+    const rows = await connection.execute("select kind, word_id, correct from test_attempts");
+    return rows.map(([kind, wordId, correct]) => ({ kind, wordId, isCorrect: correct === 1 }));
+  }
+  return { ...services, storage, listAttempts };
+}
+
+/** Opens the route "WordTest" or "Spelling" above a placeholder screen. */
+export async function renderPractice(routeName, source, services?) {
+  services ??= await createPracticeServices();
+  const routes = [{ name: "Previous" }, { name: routeName, params: { source } }];
+  await render(
+    <I18nextProvider i18n={services.i18n}>
+      <ServicesContext value={services}>
+        <QueryClientProvider client={services.queryClient}>
+          <NavigationContainer initialState={{ routes }}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Previous" component={PreviousScreen} />
+              <Stack.Screen name="WordTest" component={WordTestScreen} />
+              <Stack.Screen name="Spelling" component={SpellingScreen} />
+              <Stack.Screen name="Unlock" component={UnlockScreen} />
+            </Stack.Navigator>
+            <ToastHost />
+          </NavigationContainer>
+        </QueryClientProvider>
+      </ServicesContext>
+    </I18nextProvider>,
+  );
+  await screen.findByRole("button", { name: /^(Close|Back)$/ });
+  return { services, user: userEvent.setup() };
+}
+
+export function getButton(name) {
+  return screen.getByRole("button", { name });
+}
+
+export function getOptionButtons() {
+  return within(screen.getByLabelText("Options")).getAllByRole("button");
+}
