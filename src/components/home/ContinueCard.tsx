@@ -68,6 +68,7 @@ function ResumeCard({ lesson, sentenceIndex, progressByLessonId }: ResumeCardPro
             {lesson.title}
           </Text>
           <Text variant="caption" color={unitColors.strong}>
+            {isTablet && `${lesson.titleZh} · `}
             {progress
               ? t("player.position", { number: sentenceIndex + 1, count })
               : t("home.sentenceCount", { count })}

@@ -8,7 +8,8 @@ import { Icon } from "@/src/components/ui/Icon";
 import { IconButton } from "@/src/components/ui/IconButton";
 import { ProgressRing } from "@/src/components/ui/ProgressRing";
 import type { Lesson } from "@/src/domain/content";
-import { useDownloads, useLessonDownload } from "@/src/hooks/useDownloads";
+import { useLessonDownload } from "@/src/hooks/useDownloads";
+import { useDownloadWithFeedback } from "@/src/hooks/useDownloadWithFeedback";
 import { MIN_TOUCH_TARGET } from "@/src/theme/metrics";
 import { useTheme, useUnitColors } from "@/src/theme/useTheme";
 
@@ -19,7 +20,7 @@ export function DownloadControl({ lesson }: Props) {
   const { colors } = useTheme();
   const unitColors = useUnitColors(lesson.unit);
   const download = useLessonDownload(lesson.id);
-  const { downloadLesson } = useDownloads();
+  const downloadLesson = useDownloadWithFeedback();
   const { title } = lesson;
 
   if (download.status === "cached") {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { FavouriteButton } from "@/src/components/reader/FavouriteButton";
 import { Icon } from "@/src/components/ui/Icon";
+import { IconButton } from "@/src/components/ui/IconButton";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
@@ -24,6 +25,7 @@ type Props = { lesson: Lesson };
 
 export function LessonRow({ lesson }: Props) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const unitColors = useUnitColors(lesson.unit);
   const { isCompact } = useLayout();
   const openLesson = useOpenLesson();
@@ -41,7 +43,7 @@ export function LessonRow({ lesson }: Props) {
         onPress={() => openLesson(lesson)}
         style={[styles.lesson, isCompact && styles.compactLesson]}
       >
-        <LessonBadge lesson={lesson} isLocked={isLocked} isComplete={percent === 100} />
+        <LessonBadge lesson={lesson} isComplete={percent === 100} />
         <View style={styles.texts}>
           <Text variant="heading" style={styles.title}>
             {lesson.title}
@@ -60,26 +62,23 @@ export function LessonRow({ lesson }: Props) {
         </View>
       </Touchable>
       <FavouriteButton lesson={lesson} />
-      {!isLocked && <DownloadControl lesson={lesson} />}
+      {isLocked ? (
+        <IconButton
+          icon={Lock}
+          size={20}
+          color={colors.secondaryText}
+          label={t("home.unlock", { title: lesson.title })}
+          onPress={() => openLesson(lesson)}
+        />
+      ) : (
+        <DownloadControl lesson={lesson} />
+      )}
     </View>
   );
 }
 
-function LessonBadge({
-  lesson,
-  isLocked,
-  isComplete,
-}: Props & { isLocked: boolean; isComplete: boolean }) {
-  const { colors } = useTheme();
+function LessonBadge({ lesson, isComplete }: Props & { isComplete: boolean }) {
   const unitColors = useUnitColors(lesson.unit);
-
-  if (isLocked) {
-    return (
-      <View style={[styles.badge, { backgroundColor: colors.inset }]}>
-        <Icon icon={Lock} size={16} color={colors.secondaryText} />
-      </View>
-    );
-  }
   return (
     <View
       style={[styles.badge, { backgroundColor: isComplete ? unitColors.main : unitColors.soft }]}
@@ -96,9 +95,10 @@ function LessonBadge({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xxs },
   lesson: {
     flex: 1,
+    minHeight: 76,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,

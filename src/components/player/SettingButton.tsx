@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
   button: {
     flexBasis: 88,
     flexShrink: 1,
+    minWidth: MIN_TOUCH_TARGET,
     minHeight: MIN_TOUCH_TARGET,
     alignItems: "center",
     justifyContent: "center",

@@ -2,13 +2,14 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { CharacterAvatar } from "@/src/components/art/CharacterAvatar";
+import { Oriole } from "@/src/components/art/Oriole";
 import { Text } from "@/src/components/ui/Text";
 import type { Sentence } from "@/src/domain/content";
 import { useBook } from "@/src/hooks/useBook";
 import { useLessonTextStyle } from "@/src/hooks/useLessonTextStyle";
 import { radii, spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
-import { useUnitColors } from "@/src/theme/useTheme";
+import { useTheme, useUnitColors } from "@/src/theme/useTheme";
 
 type Props = {
   sentence: Sentence;
@@ -51,17 +52,22 @@ export function SentenceFrame({ sentence, isHighlighted, isTranslationVisible, c
   );
 }
 
+/** The mascot stands for the narrator. */
 function Speaker({ sentence }: Pick<Props, "sentence">) {
+  const { colors } = useTheme();
   const book = useBook();
   const { isCompact, isTablet } = useLayout();
   const phoneSize = isCompact ? 28 : 34;
   const size = isTablet ? 42 : phoneSize;
 
+  if (sentence.speakerId) {
+    return <CharacterAvatar face={book.getCharacter(sentence.speakerId).face} size={size} />;
+  }
   return (
-    <View style={{ width: size }}>
-      {sentence.speakerId && (
-        <CharacterAvatar face={book.getCharacter(sentence.speakerId).face} size={size} />
-      )}
+    <View
+      style={[styles.narrator, { width: size, height: size, backgroundColor: colors.brandSoft }]}
+    >
+      <Oriole size={size * 0.76} />
     </View>
   );
 }
@@ -69,5 +75,6 @@ function Speaker({ sentence }: Pick<Props, "sentence">) {
 const styles = StyleSheet.create({
   frame: { flexDirection: "row", gap: spacing.md, padding: spacing.md, borderRadius: radii.card },
   compactFrame: { gap: spacing.sm, padding: spacing.sm, borderRadius: radii.md },
+  narrator: { borderRadius: radii.pill, alignItems: "center", justifyContent: "center" },
   lines: { flex: 1, gap: spacing.xxs, minHeight: 32 },
 });

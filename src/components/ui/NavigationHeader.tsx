@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -20,6 +21,7 @@ type Props = {
 export function NavigationHeader({ title, subtitle, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   return (
     <View style={styles.header}>
       <IconButton
@@ -29,7 +31,7 @@ export function NavigationHeader({ title, subtitle, children }: Props) {
         onPress={navigation.goBack}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text role="heading" variant={isCompact ? "label" : "heading"} numberOfLines={1}>
           {title}
         </Text>
         {subtitle !== undefined && (
