@@ -30,5 +30,6 @@ module.exports = {
   transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`],
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/testFixtures/setupJest.ts"],
+  setupFilesAfterEnv: ["<rootDir>/src/testFixtures/setupQueryNotifications.ts"],
   testTimeout: 30_000,
 };

@@ -21,12 +21,11 @@ beforeEach(async () => {
 
 const pressButton = async (name) => user.press(await screen.findByRole("button", { name }));
 const pressRadio = async (name) => user.press(await screen.findByRole("radio", { name }));
-const getRow = (sentence) => screen.getByRole("button", { name: sentence.zh, exact: false });
+const getRow = (sentence) => screen.getByLabelText(sentence.zh, { exact: false });
 const getPlayerState = () => services.playerStore.getState();
 
 function runRowAction(sentence, actionName) {
-  const row = screen.getByLabelText(sentence.zh, { exact: false });
-  return fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } });
+  return fireEvent(getRow(sentence), "accessibilityAction", { nativeEvent: { actionName } });
 }
 
 test("plays the sentence that a screen reader activates", async () => {
@@ -67,7 +66,7 @@ test("applies a chosen speed to the playing audio", async () => {
   await pressButton("Speed: 1.0×");
   await pressRadio(/^0\.75×/);
 
-  expect(services.doubles.audio.getPlaylist().playbackRate).toBe(0.75);
+  expect(services.doubles.audio.getPlaylist().rate).toBe(0.75);
 });
 
 test("follows the player into another lesson", async () => {
