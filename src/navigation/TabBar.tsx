@@ -75,8 +75,6 @@ const useStyles = createThemedStyles((colors) => ({
   tabs: { flexDirection: "row", width: "100%", maxWidth: MAX_COLUMN_WIDTH, alignSelf: "center" },
   tab: {
     flexGrow: 1,
-    flexBasis: 0,
-    minWidth: 56,
     alignItems: "center",
     paddingVertical: spacing.sm,
     gap: spacing.xxs,
