@@ -27,9 +27,10 @@ export function createPlaylistListener(dependencies: Dependencies): PlaylistList
   const isLastOfLesson = ({ sentence }: Clip) =>
     book.getLesson(sentence.lessonId).sentenceIds.at(-1) === sentence.id;
 
-  function recordProgress({ clip, positionMs }: ClipPosition): void {
-    if (positionMs >= clip.layout.speechEndMs) progressRecorder.recordPlayed(clip.sentence);
-    if (positionMs >= clip.layout.stopMs) errorRecovery.confirmPlayable(clip);
+  function recordProgress(position: ClipPosition): void {
+    progressRecorder.recordPosition(position);
+    if (position.positionMs >= position.clip.layout.stopMs)
+      errorRecovery.confirmPlayable(position.clip);
   }
 
   /** Stops after `clip` if the play mode or the sleep timer says so, and returns whether it did. */
@@ -83,7 +84,7 @@ export function createPlaylistListener(dependencies: Dependencies): PlaylistList
     },
 
     onFinish({ clip, wasPlaying }) {
-      progressRecorder.recordPlayed(clip.sentence);
+      recordProgress({ clip, positionMs: clip.layout.durationMs });
       if (stopAfterClip(clip)) return;
       if (wasPlaying && transport.getPlayMode() === "bookLoop") void transport.playNextLesson(clip);
       else transport.endLesson(clip);

@@ -49,6 +49,17 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     });
   });
 
+  test("of several quick taps, only the last is saved as the resume point", async () => {
+    const app = await createHarness();
+    await app.player.prepareLesson("a");
+    const recordPosition = jest.spyOn(app.progressRepository, "recordPosition");
+
+    ["a-1", "a-4", "a-3"].forEach(app.player.playSentence);
+    await app.advance(START_MS);
+
+    expect(recordPosition.mock.calls).toEqual([["a", "a-3"]]);
+  });
+
   test("a lesson that has ended resumes from its first sentence", async () => {
     const app = await createHarness();
 

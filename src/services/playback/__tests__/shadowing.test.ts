@@ -72,6 +72,18 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
     expect(app.player.getPosition().repetitionNumber).toBe(1);
   });
 
+  test("headphone Previous late in a clip restarts it only on Android", async () => {
+    const app = await createHarness(2);
+    await app.startPlaying("a-2");
+    await app.advance(REPETITION_MS + SENTENCE_MS);
+
+    app.audio.pressPrevious();
+    await app.advance(START_MS);
+
+    expect(app.getState().sentenceId).toBe({ ios: "a-1", android: "a-2" }[platform]);
+    expect(app.player.getPosition()).toMatchObject({ repetitionNumber: 1, isUserTurn: false });
+  });
+
   test("a pause holds the user's turn where it is", async () => {
     const app = await createHarness(2);
     await app.startPlaying("a-2");
