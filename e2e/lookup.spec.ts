@@ -130,6 +130,16 @@ test("the letter bar jumps to a letter's words", async ({ page }) => {
   await expect(page.getByRole("radio", { name: "W", exact: true })).toBeChecked();
 });
 
+test("a new search starts at its first result", async ({ page }) => {
+  await page.getByRole("tab", { name: "Dictionary" }).tap();
+  await page.getByRole("radio", { name: "W", exact: true }).tap();
+  await expect(getButton(page, "Pronounce wait")).toBeInViewport();
+
+  await page.getByRole("searchbox").fill("s");
+
+  await expect(page.getByText(/words found$/)).toBeInViewport();
+});
+
 test.describe("with a new word", () => {
   const getRow = (page: Page) => getButton(page, /^Mastery 0% library/);
 
@@ -145,6 +155,20 @@ test.describe("with a new word", () => {
     await getButton(page, "Undo").tap();
 
     await expect(getRow(page)).toBeInViewport({ ratio: 1 });
+  });
+
+  test("a short drag with the mouse neither deletes nor opens it", async ({ page }) => {
+    await getRow(page).hover({ position: { x: 200, y: 30 } });
+    const box = (await getRow(page).boundingBox())!;
+
+    await page.mouse.down();
+    await page.mouse.move(box.x + 170, box.y + 30, { steps: 10 });
+    // A release in motion would count as a fling.
+    await page.waitForTimeout(500);
+    await page.mouse.up();
+
+    await expect(getRow(page)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByRole("dialog")).toHaveCount(0);
   });
 
   test("it is still listed after a restart", async ({ page }) => {

@@ -1,12 +1,25 @@
-/**
- * On a phone a touch belongs to the view where it began. A browser instead clicks whatever is under
- * the finger when it lifts, which after a long-press is the popup that has just opened.
- */
+const MAX_CLICK_DISTANCE = 12;
+
+/** A browser sends a click at the end of two gestures that are not presses on a phone. */
 export function preventClickThrough(): void {
+  // A long-press ends with a click on whatever is then under the finger: the popup that it opened.
   document.addEventListener("touchend", (event) => {
     const touch = event.changedTouches[0];
     const modal =
       touch && document.elementFromPoint(touch.clientX, touch.clientY)?.closest("[aria-modal]");
     if (modal && !event.composedPath().includes(modal)) event.preventDefault();
   });
+
+  // A mouse drag ends with a click on the row or sheet that moved with the pointer.
+  let start = { x: 0, y: 0 };
+  document.addEventListener("pointerdown", ({ x, y }) => (start = { x, y }), { capture: true });
+  document.addEventListener(
+    "click",
+    (event) => {
+      const isFromMouse = event.pointerType === "mouse";
+      const distance = Math.hypot(event.x - start.x, event.y - start.y);
+      if (isFromMouse && distance > MAX_CLICK_DISTANCE) event.stopPropagation();
+    },
+    { capture: true },
+  );
 }

@@ -43,7 +43,7 @@ export function createWordSearch(words: Word[]): WordSearch {
 }
 
 /** Folds case, full-width characters, curly apostrophes and runs of white space. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text.normalize("NFKC").toLowerCase().replace(/[‘’]/g, "'").replace(/\s+/g, " ").trim();
 }
 

@@ -12,7 +12,7 @@ import { useTheme } from "@/src/theme/useTheme";
 
 type Props = { phrase: Word; onPress: () => void };
 
-/** The phrase that the pressed word is part of, which often means something else than the word. */
+/** The phrase that the pressed word is part of, which often means something other than the word. */
 export function PhraseBanner({ phrase, onPress }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();

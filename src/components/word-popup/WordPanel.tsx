@@ -42,6 +42,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   close: { alignSelf: "flex-end", marginRight: spacing.xs },
   scroll: { flexGrow: 0 },
-  page: { paddingHorizontal: spacing.xl },
-  actions: { padding: spacing.xl, paddingTop: spacing.md },
+  page: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },
+  actions: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 }));

@@ -24,7 +24,7 @@ export const zh: Translation<typeof en> = {
   test: "测一测",
   spell: "拼一拼",
   americanSpelling: "美式拼写：{{text}}",
-  inPhrase: "在这句话里是短语",
+  inPhrase: "本句中的短语",
   otherSenses: "其他意思",
   forms: "词形变化",
   otherForms: "其他词形",
