@@ -2,35 +2,23 @@ import type { Page } from "@playwright/test";
 
 import { expect, test } from "./support/fixtures";
 import { holdTouch, swipeLeft } from "./support/touch";
+import {
+  addFromDictionary,
+  closePopup,
+  getButton,
+  openEntry,
+  searchDictionary,
+} from "./support/words";
 
 const EMPTY_MESSAGE = "Long-press any word in a lesson to add it.";
 const NEW_WORD_COLOR = "rgb(185, 58, 6)";
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole("button", { name });
 const getLessonWords = (page: Page, text: string) =>
   page.locator("[aria-current]").getByText(text, { exact: true });
 
 async function openLibraryLesson(page: Page) {
   await getButton(page, /^Saturday at the Library/).tap();
   await expect(getLessonWords(page, "library").first()).toBeVisible();
-}
-
-async function searchDictionary(page: Page, query: string) {
-  await page.getByRole("tab", { name: "Dictionary" }).tap();
-  await page.getByRole("searchbox").fill(query);
-}
-
-async function closePopup(page: Page) {
-  await getButton(page, "Close").tap({ position: { x: 10, y: 10 } });
-  await expect(page.getByRole("dialog")).toBeHidden();
-}
-
-async function addFromDictionary(page: Page, text: string) {
-  await searchDictionary(page, text);
-  await getButton(page, new RegExp(`^${text} /`)).tap();
-  await getButton(page, "Add to New Words").tap();
-  await expect(getButton(page, "Remove from New Words")).toBeVisible();
-  await closePopup(page);
 }
 
 test.beforeEach(({ openApp }) => openApp());
@@ -111,8 +99,7 @@ test("a word is pronounced while the server is unreachable", async ({ page, apiU
 });
 
 test("a sentence in the popup opens in the Reader", async ({ page }) => {
-  await searchDictionary(page, "library");
-  await getButton(page, /^library \//).tap();
+  await openEntry(page, "library");
   await getButton(page, /sentences of the book/).tap();
 
   await getButton(page, /What time does the library open/).tap();
