@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { groupBy } from "es-toolkit";
 
 import { expect, test } from "./support/fixtures";
 import { addFromDictionary, getButton, openEntry } from "./support/words";
@@ -53,12 +54,11 @@ test("acceptance 8: a test asks new words at least five times, and updates their
 
   const newWordResults = results.filter(({ newWord }) => newWord);
   expect(newWordResults.length).toBeGreaterThanOrEqual(5);
-  const expectedLabels = [...Map.groupBy(newWordResults, ({ newWord }) => newWord).values()].map(
-    (answers) => {
-      const correctCount = answers.filter(({ isCorrect }) => isCorrect).length;
-      return `Mastery from 0% to ${Math.round((100 * correctCount) / (answers.length + 2))}%`;
-    },
-  );
+  const answersByWord = groupBy(newWordResults, ({ newWord }) => newWord!.text);
+  const expectedLabels = Object.values(answersByWord).map((answers) => {
+    const correctCount = answers.filter(({ isCorrect }) => isCorrect).length;
+    return `Mastery from 0% to ${Math.round((100 * correctCount) / (answers.length + 2))}%`;
+  });
   const masteryChanges = page.getByRole("img", { name: /^Mastery from/ });
   await expect(masteryChanges).toHaveCount(expectedLabels.length);
   const labels = await masteryChanges.evaluateAll((nodes) => nodes.map((node) => node.ariaLabel));
