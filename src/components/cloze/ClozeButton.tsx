@@ -11,7 +11,6 @@ export function ClozeButton({ unitNumber, onPress }: Props) {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const { soft, strong } = useUnitColors(unitNumber);
-  const { isCompact } = useLayout();
   return (
     <Chip
       icon={isCompact ? undefined : TextCursorInput}
