@@ -37,8 +37,15 @@ export type ClipInput = {
   word: WordInput;
 };
 
-/** A row of pronunciations.csv. `form` is a form label, "base", or empty for every use. */
-export type PronunciationRow = { row: number; text: string; form: string; phonemes: string };
+/** A row of pronunciations.csv. An empty `form` or `audioKey` does not restrict the row. */
+export type PronunciationRow = {
+  row: number;
+  text: string;
+  /** A form label, or "base" for the headword. */
+  form: string;
+  audioKey: string;
+  phonemes: string;
+};
 
 export type AudioInput = {
   lessons: LessonInput[];

@@ -34,10 +34,11 @@ export function createAudioInput(
         sentences: sentences.map(createSentenceInput),
       })),
     clips,
-    pronunciations: book.pronunciations.map(({ row, text, form, phonemes }) => ({
+    pronunciations: book.pronunciations.map(({ row, text, form, audioKey, phonemes }) => ({
       row,
       text,
       form: form ?? "",
+      audioKey: audioKey ?? "",
       phonemes,
     })),
     recordingsDirectory: path.join(contentDirectory, "recordings"),

@@ -133,7 +133,12 @@ export const TABLES = {
   pronunciations: {
     file: "pronunciations.csv",
     isRequired: false,
-    columns: { text: englishColumn, form: makeOptional(englishColumn), phonemes: englishColumn },
+    columns: {
+      text: englishColumn,
+      form: makeOptional(englishColumn),
+      audioKey: makeOptional(englishColumn),
+      phonemes: englishColumn,
+    },
   },
 } satisfies Record<string, TableDefinition>;
 

@@ -1,8 +1,7 @@
-import { sortBy, uniqBy } from "es-toolkit";
+import { compact, sortBy, uniqBy } from "es-toolkit";
 
 import { FORM_LABELS } from "@/src/domain/content";
 
-import { groupByKeys } from "../../collections";
 import { getEndOffset, tokenize } from "../../text/tokenize";
 import type { AudioProblem, ClipInput, PronunciationRow, WordInput } from "../types";
 import {
@@ -24,16 +23,17 @@ type LocatedWord = { range: [number, number]; entry: WordInput | null };
  */
 export class Pronouncer {
   private readonly overrides = new Map<string, Phonemes>();
-  private readonly unambiguousEntries = new Map<string, WordInput>();
+  private readonly entriesByText = new Map<string, WordInput>();
   private readonly problems: AudioProblem[] = [];
 
   constructor(overrideRows: PronunciationRow[], clips: ClipInput[]) {
-    overrideRows.forEach((row) => this.addOverride(row));
-    const wordClips = clips.filter((clip) => !clip.isExample);
-    const clipsByText = groupByKeys(wordClips, (clip) => [clip.text.toLowerCase()]);
-    for (const [text, [first, ...others]] of clipsByText) {
-      if (first && others.every(({ word }) => word.phonetic === first.word.phonetic)) {
-        this.unambiguousEntries.set(text, first.word);
+    const audioKeys = new Set(clips.map(({ audioKey }) => audioKey));
+    overrideRows.forEach((row) => this.addOverride(row, audioKeys));
+    // An example's other words have no annotation, so a headword ("read") beats an equal form.
+    for (const { text, word } of clips.filter((clip) => !clip.isExample)) {
+      const current = this.entriesByText.get(text.toLowerCase());
+      if (!current || (current.formLabel !== null && word.formLabel === null)) {
+        this.entriesByText.set(text.toLowerCase(), word);
       }
     }
   }
@@ -46,10 +46,11 @@ export class Pronouncer {
     return this.pronounceWords(
       text,
       words.map((entry) => ({ range: entry.range, entry })),
+      "",
     );
   }
 
-  pronounceClip({ text, word }: ClipInput): Utterance {
+  pronounceClip({ audioKey, text, word }: ClipInput): Utterance {
     const [wordStart, wordEnd] = word.range;
     // The range of a separated phrase ("look it up") covers more words than its phonetic.
     const wordText = text.slice(wordStart, wordEnd);
@@ -59,16 +60,16 @@ export class Pronouncer {
       .filter((token) => isSeparated || getEndOffset(token) <= wordStart || token.offset >= wordEnd)
       .map<LocatedWord>((token) => ({
         range: [token.offset, getEndOffset(token)],
-        entry: this.unambiguousEntries.get(token.surface.toLowerCase()) ?? null,
+        entry: this.entriesByText.get(token.surface.toLowerCase()) ?? null,
       }));
     if (!isSeparated) words.push({ range: word.range, entry: word });
-    return this.pronounceWords(text, sortBy(words, [({ range }) => range[0]]));
+    return this.pronounceWords(text, sortBy(words, [({ range }) => range[0]]), audioKey);
   }
 
-  private pronounceWords(text: string, words: LocatedWord[]): Utterance {
+  private pronounceWords(text: string, words: LocatedWord[], audioKey: string): Utterance {
     const utterance = words.map(({ range, entry }, index) => ({
       text: text.slice(...range),
-      phonemes: this.getPhonemes(text.slice(...range), entry),
+      phonemes: this.getPhonemes(text.slice(...range), entry, audioKey),
       punctuation: findPunctuation(text.slice(range[1], words[index + 1]?.range[0])),
     }));
     return utterance.map((word, index) =>
@@ -78,10 +79,11 @@ export class Pronouncer {
     );
   }
 
-  private getPhonemes(text: string, entry: WordInput | null): Phonemes[] | null {
-    const override =
-      this.overrides.get(getOverrideKey(text, entry ? (entry.formLabel ?? "base") : "")) ??
-      this.overrides.get(getOverrideKey(text, ""));
+  private getPhonemes(text: string, entry: WordInput | null, audioKey: string): Phonemes[] | null {
+    const scopes = compact([audioKey, entry && (entry.formLabel ?? "base")]);
+    const override = [...scopes, ""]
+      .map((scope) => this.overrides.get(getOverrideKey(text, scope)))
+      .find(Boolean);
     if (override) return [override];
     if (!entry) return null;
     const phonetic = entry.phoneticUs ?? entry.phonetic;
@@ -98,14 +100,18 @@ export class Pronouncer {
     }
   }
 
-  private addOverride({ row, text, form, phonemes }: PronunciationRow): void {
+  private addOverride(
+    { row, text, form, audioKey, phonemes }: PronunciationRow,
+    audioKeys: Set<string>,
+  ): void {
     const addProblem = (message: string) =>
       this.problems.push({ file: "pronunciations.csv", row, message });
-    const key = getOverrideKey(text, form);
+    const key = getOverrideKey(text, audioKey || form);
     if (!OVERRIDE_FORMS.includes(form)) {
       addProblem(`form "${form}" must be empty or one of base, ${FORM_LABELS.join(", ")}`);
     }
-    if (this.overrides.has(key)) addProblem(`duplicate row for text "${text}" and form "${form}"`);
+    if (audioKey && !audioKeys.has(audioKey)) addProblem(`audioKey "${audioKey}" matches no clip`);
+    if (this.overrides.has(key)) addProblem(`an earlier row already overrides text "${text}"`);
     try {
       this.overrides.set(key, parseArpabet(phonemes));
     } catch (error) {
@@ -115,6 +121,7 @@ export class Pronouncer {
   }
 }
 
-function getOverrideKey(text: string, form: string): string {
-  return `${text.toLowerCase()}/${form}`;
+/** `scope` is an audioKey, a form label, "base", or empty for every use of the text. */
+function getOverrideKey(text: string, scope: string): string {
+  return `${text.toLowerCase()}/${scope}`;
 }

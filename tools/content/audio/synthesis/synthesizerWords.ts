@@ -1,7 +1,8 @@
-import { deburr } from "es-toolkit";
+import { deburr, sumBy } from "es-toolkit";
 
+import { getRequiredAt } from "../../collections";
 import type { Phonemes } from "../pronunciation/phonemes";
-import type { Utterance } from "../pronunciation/utterance";
+import type { Utterance, UtteranceWord } from "../pronunciation/utterance";
 import type { TimeRange } from "../types";
 
 export const PAUSE = "pau";
@@ -48,12 +49,24 @@ export function getWordRanges(utterance: Utterance, segments: PhoneSegment[]): T
   const remainingPhones = segments
     .map(({ name, endMs }, index) => ({ name, startMs: segments[index - 1]?.endMs ?? 0, endMs }))
     .filter(({ name }) => name !== PAUSE);
-  return utterance.map(({ text, phonemes }) => {
-    const phones = remainingPhones.splice(0, phonemes?.flat().length);
-    const [first, last] = [phones[0], phones.at(-1)];
-    if (!first || !last) throw new Error(`the synthesiser reported no phonemes for "${text}"`);
-    return { startMs: first.startMs, endMs: last.endMs };
+  const expectedCount = sumBy(utterance, countPhonemes);
+  if (remainingPhones.length !== expectedCount) {
+    const text = utterance.map((word) => word.text).join(" ");
+    throw new Error(
+      `the synthesiser spoke ${remainingPhones.length} of the ${expectedCount} phonemes of "${text}"`,
+    );
+  }
+  return utterance.map((word) => {
+    const phones = remainingPhones.splice(0, countPhonemes(word));
+    return {
+      startMs: getRequiredAt(phones, 0).startMs,
+      endMs: getRequiredAt(phones, phones.length - 1).endMs,
+    };
   });
+}
+
+function countPhonemes({ phonemes }: UtteranceWord): number {
+  return phonemes?.flat().length ?? 0;
 }
 
 /** The voices hum faintly in some pauses, so a level alone does not tell where speech is. */
