@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import Constants from "expo-constants";
 import type { LucideIcon } from "lucide-react-native";
 import AudioLines from "lucide-react-native/icons/audio-lines";
@@ -18,11 +19,11 @@ import { Text } from "@/src/components/ui/Text";
 import type { VoiceCounts } from "@/src/domain/content";
 import { useBook } from "@/src/hooks/useBook";
 import { useLanguage } from "@/src/hooks/useLanguage";
-import type { ScreenProps } from "@/src/navigation/routes";
 import { spacing } from "@/src/theme/metrics";
 
-export function AboutScreen({ navigation }: ScreenProps<"About">) {
+export function AboutScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { info } = useBook();
   const { lessonVoices, dictionaryVoices } = info;

@@ -1,5 +1,4 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Download from "lucide-react-native/icons/download";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import prettyBytes from "pretty-bytes";
 import { useTranslation } from "react-i18next";
@@ -44,13 +43,7 @@ export function BulkDownloadControls() {
   }
   if (bulkDownload.status === "idle") {
     const size = prettyBytes(missingByteLength);
-    return (
-      <Button
-        icon={Download}
-        label={t("downloads.downloadAll", { size })}
-        onPress={startDownload}
-      />
-    );
+    return <Button label={t("downloads.downloadAll", { size })} onPress={startDownload} />;
   }
   return (
     <>

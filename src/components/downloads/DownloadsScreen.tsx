@@ -37,7 +37,7 @@ export function DownloadsScreen() {
     <View style={screenStyles.column}>
       <Card style={styles.summary}>
         <View accessible>
-          <Text variant="display">
+          <Text variant="title">
             {cachedCount === 0 ? t("downloads.emptyTitle") : prettyBytes(byteLength)}
           </Text>
           <Text variant="caption" isSecondary>

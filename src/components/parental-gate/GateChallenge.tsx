@@ -44,7 +44,7 @@ export function GateChallenge({ onPass, onCancel }: Props) {
 
   return (
     <>
-      <Text role="note" variant="display" style={styles.challenge}>
+      <Text role="note" variant="title" style={styles.challenge}>
         {challenge.map((digit) => t(`parentalGate.numerals.${digit}`)).join(" · ")}
       </Text>
       <View
@@ -84,7 +84,7 @@ export function GateChallenge({ onPass, onCancel }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   challenge: {
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radii.md,
     backgroundColor: colors.brandSoft,
     textAlign: "center",

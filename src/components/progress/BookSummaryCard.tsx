@@ -9,6 +9,7 @@ import { summarizeBook } from "@/src/domain/progressSummary";
 import { getStudyMinutes } from "@/src/domain/studyTime";
 import { useBook } from "@/src/hooks/useBook";
 import { spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 import { useTheme } from "@/src/theme/useTheme";
 
 type Props = { progressByLessonId: ProgressByLessonId; totalSeconds: number };
@@ -16,6 +17,7 @@ type Props = { progressByLessonId: ProgressByLessonId; totalSeconds: number };
 export function BookSummaryCard({ progressByLessonId, totalSeconds }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isTablet } = useLayout();
   const { lessons } = useBook();
   const { percent, finishedLessonCount } = summarizeBook(lessons, progressByLessonId);
 
@@ -26,7 +28,7 @@ export function BookSummaryCard({ progressByLessonId, totalSeconds }: Props) {
           <Text variant="title" maxFontSizeMultiplier={1.2}>{`${percent}%`}</Text>
         </ProgressRing>
       </View>
-      <View style={styles.totals}>
+      <View style={[styles.totals, isTablet && styles.tabletTotals]}>
         <Total
           label={t("progress.totalTime")}
           value={getStudyMinutes(totalSeconds)}
@@ -61,5 +63,6 @@ function Total({ label, value, suffix }: { label: string; value: number; suffix:
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.xl },
   totals: { flex: 1, gap: spacing.xxs },
+  tabletTotals: { flexDirection: "row", justifyContent: "space-evenly" },
   valueRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", gap: spacing.xs },
 });

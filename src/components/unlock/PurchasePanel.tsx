@@ -56,6 +56,6 @@ function getStatusKey({ pendingAction, isCancelled, isLoadingPrice, price }: Pur
 }
 
 const styles = StyleSheet.create({
-  panel: { gap: spacing.sm },
+  panel: { gap: spacing.sm, paddingTop: spacing.sm },
   status: { minHeight: 19, textAlign: "center" },
 });

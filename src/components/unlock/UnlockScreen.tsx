@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
@@ -10,7 +11,6 @@ import { Screen, screenStyles } from "@/src/components/ui/Screen";
 import { useBook } from "@/src/hooks/useBook";
 import { usePendingPurchaseAction } from "@/src/hooks/usePurchase";
 import { useSetting } from "@/src/hooks/useSettings";
-import type { ScreenProps } from "@/src/navigation/routes";
 import { spacing } from "@/src/theme/metrics";
 
 import { Benefits } from "./Benefits";
@@ -19,8 +19,9 @@ import { UnlockHero } from "./UnlockHero";
 
 const MAX_CONTENT_WIDTH = 480;
 
-export function UnlockScreen({ navigation }: ScreenProps<"Unlock">) {
+export function UnlockScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { lessons } = useBook();
   const isUnlocked = useSetting("unlocked");

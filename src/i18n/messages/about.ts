@@ -39,7 +39,7 @@ export const zh: Translation<typeof en> = {
   version: "版本 {{version}}",
   voice: "朗读的声音",
   lessonVoices: {
-    synthetic: "课文由电脑合成的美式语音朗读，不是真人录音。",
+    synthetic: "课文由合成的美式语音朗读，并非真人录音。",
     recorded: "课文都是真人录音。",
     mixed: "{{recordedCount}} 篇课文是真人录音，{{syntheticCount}} 篇由合成语音朗读。",
   },

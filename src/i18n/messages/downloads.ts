@@ -31,7 +31,7 @@ export const zh: Translation<typeof en> = {
   title: "下载管理",
   none: "还没有下载",
   emptyTitle: "没有网络也能听",
-  emptyMessage: "第一次打开课文时会自动下载音频，也可以现在全部下载。",
+  emptyMessage: "打开课文时自动下载，也可以现在下载。",
   summary: "已解锁 {{totalCount}} 课，已下载 {{cachedCount}} 课",
   downloadAll: "全部下载 · {{size}}",
   running: "正在下载第 {{number}} 课，共 {{totalCount}} 课",

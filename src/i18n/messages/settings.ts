@@ -11,7 +11,7 @@ export const en = {
   general: "General",
   forParents: "For parents",
   textSize: "Lesson text size",
-  textSizes: { small: "Small", medium: "Normal", large: "Large", extraLarge: "XL" },
+  textSizes: { small: "S", medium: "M", large: "L", extraLarge: "XL" },
   language: "Language",
   languages: { system: "Same as device", ...LANGUAGE_NAMES },
   resetProgress: "Reset progress",

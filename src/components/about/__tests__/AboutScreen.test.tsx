@@ -4,15 +4,16 @@ import packageJson from "@/package.json";
 import { getBundledBookSource } from "@/src/data/bundledBook";
 import { loadLicences } from "@/src/data/loadLicences";
 import { createTestServices } from "@/src/testFixtures/createTestServices";
-import { renderApp } from "@/src/testFixtures/renderApp";
+import { renderWithServices } from "@/src/testFixtures/renderWithServices";
 
-async function openAbout(infoOverrides = {}) {
+import { AboutScreen } from "../AboutScreen";
+import { LicencesScreen } from "../LicencesScreen";
+
+async function openAbout(infoOverrides) {
   const bundledSource = getBundledBookSource();
   const bookSource = { ...bundledSource, info: { ...bundledSource.info, ...infoOverrides } };
-  const { user } = await renderApp(await createTestServices({ dependencies: { bookSource } }));
-  await user.press(screen.getByRole("tab", { name: "Settings" }));
-  await user.press(await screen.findByRole("button", { name: "About" }));
-  return user;
+  const services = await createTestServices({ dependencies: { bookSource } });
+  await renderWithServices(<AboutScreen />, services);
 }
 
 test.each([
@@ -32,8 +33,7 @@ test("shows the source that the book states", async () => {
 });
 
 test("opens the text of a licence", async () => {
-  const user = await openAbout();
-  await user.press(await screen.findByRole("button", { name: "Third-party licences" }));
+  const { user } = await renderWithServices(<LicencesScreen />);
 
   await user.press(await screen.findByRole("button", { name: /^Britfone/ }));
 

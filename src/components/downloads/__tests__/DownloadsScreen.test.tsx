@@ -2,7 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 
 import { getBundledBookSource } from "@/src/data/bundledBook";
 import { createTestServices } from "@/src/testFixtures/createTestServices";
-import { renderApp } from "@/src/testFixtures/renderApp";
+import { renderWithServices } from "@/src/testFixtures/renderWithServices";
+
+import { DownloadsScreen } from "../DownloadsScreen";
 
 const findButton = (name) => screen.findByRole("button", { name });
 
@@ -12,13 +14,9 @@ async function openDownloads() {
   const lessons = bundledSource.lessons
     .slice(0, 3)
     .map((lesson, index) => ({ ...lesson, isFree: index < 2 }));
-  const info = { ...bundledSource.info, units: bundledSource.info.units.slice(0, 1) };
-  const bookSource = { ...bundledSource, info, lessons };
-  const { user, services } = await renderApp(
-    await createTestServices({ dependencies: { bookSource } }),
-  );
-  await user.press(screen.getByRole("tab", { name: "Settings" }));
-  await user.press(await findButton("Downloads: None"));
+  const bookSource = { ...bundledSource, lessons };
+  const services = await createTestServices({ dependencies: { bookSource } });
+  const { user } = await renderWithServices(<DownloadsScreen />, services);
   return { user, lessons, server: services.doubles.server };
 }
 

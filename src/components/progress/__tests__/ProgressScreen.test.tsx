@@ -2,7 +2,9 @@ import { act, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { createTestServices } from "@/src/testFixtures/createTestServices";
-import { renderApp } from "@/src/testFixtures/renderApp";
+import { renderWithServices } from "@/src/testFixtures/renderWithServices";
+
+import { ProgressScreen } from "../ProgressScreen";
 
 const DAY_MS = 24 * 60 * 60_000;
 const WEDNESDAY_NOON = Date.parse("2027-03-10T12:00+08:00");
@@ -26,18 +28,14 @@ async function createServices() {
   return { services, lesson, clock, addListening };
 }
 
-async function openProgress(services) {
-  const { user } = await renderApp(services);
-  await user.press(screen.getByRole("tab", { name: "Progress" }));
-  return user;
-}
+const openProgress = (services) => renderWithServices(<ProgressScreen />, services);
 
 test("leads to the book on the first day", async () => {
-  const user = await openProgress((await createServices()).services);
+  const { user, getCurrentRoute } = await openProgress((await createServices()).services);
 
   await user.press(await screen.findByRole("button", { name: "Choose a lesson" }));
 
-  expect(screen.getByRole("tab", { name: "Book" })).toBeSelected();
+  expect(getCurrentRoute().params).toEqual({ screen: "Home" });
 });
 
 test("counts an old session in the total and not in the last 7 days", async () => {
@@ -93,7 +91,7 @@ test("shows a new word's mastery and study time", async () => {
   const answers = [{ wordId: "library", isCorrect: true }];
   await services.attemptRepository.recordAnswers({ kind: "test", lessonId: null, answers });
   await addListening({ minutes: 2, wordId: "library" });
-  const user = await openProgress(services);
+  const { user } = await openProgress(services);
 
   await user.press(await screen.findByRole("radio", { name: "New words" }));
 

@@ -1,9 +1,12 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
+import { ToastHost } from "@/src/components/toast/ToastHost";
 import { buildBillingError, createBillingDouble } from "@/src/testFixtures/billingDouble";
 import { createTestServices } from "@/src/testFixtures/createTestServices";
 import { passParentalGate } from "@/src/testFixtures/parentalGate";
-import { renderApp } from "@/src/testFixtures/renderApp";
+import { renderWithServices } from "@/src/testFixtures/renderWithServices";
+
+import { SettingsScreen } from "../SettingsScreen";
 
 const findButton = (name) => screen.findByRole("button", { name });
 const findRadio = (name) => screen.findByRole("radio", { name });
@@ -12,15 +15,20 @@ async function openSettings() {
   const billing = createBillingDouble();
   const services = await createTestServices({ dependencies: { billing } });
   await services.progressRepository.recordOpened(services.book.lessons[0].id);
-  const { user } = await renderApp(services);
-  await user.press(screen.getByRole("tab", { name: "Settings" }));
+  const { user } = await renderWithServices(
+    <>
+      <SettingsScreen />
+      <ToastHost />
+    </>,
+    services,
+  );
   return { user, services, billing };
 }
 
 test.each([
   ["English", { readingMode: "en" }],
   ["1.25×", { speed: 1.25 }],
-  ["Large", { textSize: "large" }],
+  ["L", { textSize: "large" }],
 ])("stores the choice %s", async (name, expectedSettings) => {
   const { user, services } = await openSettings();
 
@@ -43,7 +51,7 @@ test("enlarges the sample line with the text size", async () => {
   const getFontSize = () => screen.getByText("The oriole is singing.").props.style.at(-1).fontSize;
   const normalFontSize = getFontSize();
 
-  await user.press(await findRadio("Large"));
+  await user.press(await findRadio("L"));
 
   expect(getFontSize()).toBeGreaterThan(normalFontSize);
 });
@@ -54,7 +62,7 @@ test("switches the interface language at once", async () => {
   await user.press(await findButton("Language: Same as device"));
   await user.press(await findRadio("简体中文"));
 
-  expect(await screen.findByRole("tab", { name: "设置" })).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "设置" })).toBeOnTheScreen();
 });
 
 test("shows an error and the previous choice when a setting fails to save", async () => {
@@ -93,7 +101,7 @@ test("resets progress after the confirmation and the gate", async () => {
   await user.press(await findButton("Reset"));
   await passParentalGate(user);
 
-  await waitFor(() => expect(screen.getByText("Progress has been reset.")).toBeOnTheScreen());
+  await screen.findByText("Progress has been reset.");
   expect(await services.progressRepository.listProgress()).toEqual([]);
 });
 
