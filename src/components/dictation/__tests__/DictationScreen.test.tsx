@@ -1,0 +1,237 @@
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { AppState } from "react-native";
+
+import { createTestServices } from "@/src/testFixtures/createTestServices";
+import { renderApp } from "@/src/testFixtures/renderApp";
+
+const STEP_MS = 200;
+const ALL_TIME = { startedAt: 0, endedAt: Number.MAX_SAFE_INTEGER };
+
+const findButton = (name) => screen.findByRole("button", { name });
+const getHeading = (name) => screen.getByRole("heading", { name });
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+/** The constant random source keeps the words in alphabetical order. */
+async function openSetup(newWordIds = []) {
+  const services = await createTestServices({ device: { getRandom: () => 0 } });
+  if (newWordIds.length > 0) await services.newWordRepository.addNewWords(newWordIds);
+  const recordAnswers = jest.spyOn(services.attemptRepository, "recordAnswers");
+  jest.useFakeTimers();
+  await renderApp(services);
+  const user = userEvent.setup({ advanceTimers: jest.advanceTimersByTime });
+  const press = async (name, role = "button") => user.press(await screen.findByRole(role, { name }));
+  await press("New Words", "tab");
+  await press("Dictation");
+  await findButton(/^Start/);
+  return { services, audio: services.doubles.audio, press, recordAnswers };
+}
+
+async function startDictation(newWordIds = ["dinosaur", "library"]) {
+  const context = await openSetup(newWordIds);
+  const play = jest.spyOn(context.services.wordPlayer, "play");
+  await context.press(/^Start New Words/);
+
+  async function advanceTime(durationMs) {
+    for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
+      await act(async () => {
+        context.audio.advanceTime(STEP_MS);
+        await jest.advanceTimersByTimeAsync(STEP_MS);
+      });
+    }
+  }
+  return { ...context, advanceTime, listPlayedKeys: () => play.mock.calls.flat() };
+}
+
+async function openAnswerSheet() {
+  const context = await startDictation();
+  await context.press("Next word");
+  await context.press("Next word");
+  await context.press("Check answers");
+  return { ...context, listAttempts: () => context.services.studyRepository.listAttempts(ALL_TIME) };
+}
+
+describe("choosing the words", () => {
+  test("selects the free unit while New Words is empty", async () => {
+    await openSetup();
+
+    expect(screen.getByRole("radio", { checked: true })).toHaveAccessibleName(/^Unit 1/);
+  });
+
+  test("opens Unlock from a locked unit", async () => {
+    const { press } = await openSetup();
+
+    await press(/^Unit 2,.*Locked$/);
+
+    expect(await findButton(/Restore/)).toBeOnTheScreen();
+  });
+});
+
+describe("reading", () => {
+  test("reads each word twice", async () => {
+    const { advanceTime, listPlayedKeys } = await startDictation(["big", "go"]);
+
+    await advanceTime(20_000);
+
+    expect(listPlayedKeys()).toEqual(["word_big", "word_big", "word_go", "word_go"]);
+  });
+
+  test("names the word in no text and no label", async () => {
+    const { press } = await startDictation();
+
+    await press("Hint", "switch");
+
+    expect(screen.queryByText(/dinosaur/i)).toBeNull();
+    expect(screen.queryByLabelText(/dinosaur/i)).toBeNull();
+  });
+
+  test("shows the meaning only on request", async () => {
+    const { press } = await startDictation();
+    expect(screen.queryByText("恐龙")).toBeNull();
+
+    await press("Hint", "switch");
+
+    expect(screen.getByText("恐龙")).toBeOnTheScreen();
+  });
+
+  test("shows the meaning of a homophone unasked", async () => {
+    await startDictation(["sea"]);
+
+    expect(screen.getByText(/^Another word sounds the same/)).toBeOnTheScreen();
+  });
+
+  test("reads nothing while paused", async () => {
+    const { press, advanceTime, listPlayedKeys } = await startDictation();
+
+    await press("Pause");
+    await advanceTime(5000);
+
+    expect(listPlayedKeys()).toEqual(["word_dinosaur"]);
+  });
+
+  test.each([
+    [["Repeat"], "word_dinosaur"],
+    [["Pause", "Play"], "word_dinosaur"],
+    [["Next word"], "word_library"],
+    [["Next word", "Previous word"], "word_dinosaur"],
+  ])("after %j reads %s", async (buttonNames, expectedAudioKey) => {
+    const { press, listPlayedKeys } = await startDictation();
+
+    for (const name of buttonNames) await press(name);
+
+    expect(listPlayedKeys().slice(1).at(-1)).toBe(expectedAudioKey);
+  });
+
+  test("pauses in the background", async () => {
+    AppState.addEventListener.mockClear();
+    const { audio } = await startDictation();
+
+    await act(() =>
+      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("background")),
+    );
+
+    expect(screen.getByText("Paused")).toBeOnTheScreen();
+    expect(audio.players.size).toBe(0);
+  });
+
+  test("pauses when a call interrupts the word", async () => {
+    const { audio, advanceTime } = await startDictation();
+    await advanceTime(STEP_MS);
+
+    await act(async () => audio.interrupt());
+
+    expect(screen.getByText("Paused")).toBeOnTheScreen();
+  });
+
+  test("says when a word cannot be played", async () => {
+    const { audio } = await startDictation();
+
+    await act(async () => audio.players.forEach((player) => player.emitStatus({ error: "decode" })));
+
+    expect(screen.getByText(/^The word didn't play/)).toBeOnTheScreen();
+  });
+
+  test("keeps the screen awake until it is paused", async () => {
+    const { audio, press } = await startDictation();
+    expect(audio.isKeptAwake()).toBe(true);
+
+    await press("Pause");
+
+    expect(audio.isKeptAwake()).toBe(false);
+  });
+
+  test("waits while it asks whether to leave", async () => {
+    const { press, advanceTime, listPlayedKeys } = await startDictation();
+
+    await press("Close");
+    await advanceTime(5000);
+
+    expect(getHeading("Leave the dictation?")).toBeOnTheScreen();
+    expect(listPlayedKeys()).toEqual(["word_dinosaur"]);
+  });
+
+  test("counts as study time", async () => {
+    const { services, advanceTime } = await startDictation();
+
+    await advanceTime(12_000);
+
+    expect(await services.studyRepository.getTotalSeconds()).toBeGreaterThanOrEqual(10);
+  });
+});
+
+describe("marking", () => {
+  test("saves the marks as spelling attempts", async () => {
+    const { press, listAttempts } = await openAnswerSheet();
+
+    await press(/library/, "checkbox");
+    await press("Save");
+
+    expect(await listAttempts()).toMatchObject([
+      { kind: "spelling", wordId: "dinosaur", correct: true },
+      { kind: "spelling", wordId: "library", correct: false },
+    ]);
+  });
+
+  test("saves once on a double tap", async () => {
+    const { listAttempts } = await openAnswerSheet();
+    const saveButton = await findButton("Save");
+
+    await act(() => Promise.all([fireEvent.press(saveButton), fireEvent.press(saveButton)]));
+
+    expect(await listAttempts()).toHaveLength(2);
+  });
+
+  test("keeps the marks after a failed save", async () => {
+    const { recordAnswers, press, listAttempts } = await openAnswerSheet();
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    await press(/library/, "checkbox");
+    recordAnswers.mockRejectedValueOnce(new Error("disk full"));
+    await press("Save");
+    await screen.findByText(/^That wasn't saved/);
+
+    await press("Save");
+
+    expect(await listAttempts()).toMatchObject([{ correct: true }, { correct: false }]);
+  });
+
+  test("asks before unsaved marks are lost", async () => {
+    const { press } = await openAnswerSheet();
+
+    await press("Back");
+
+    expect(getHeading("Leave the dictation?")).toBeOnTheScreen();
+  });
+
+  test("dictates the missed words again from the summary", async () => {
+    const { press, listPlayedKeys } = await openAnswerSheet();
+    await press(/library/, "checkbox");
+    await press("Save");
+    const playedCount = listPlayedKeys().length;
+
+    await press("Retry 1 word");
+
+    expect(listPlayedKeys().slice(playedCount)).toEqual(["word_library"]);
+  });
+});

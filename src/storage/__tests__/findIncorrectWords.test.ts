@@ -1,0 +1,34 @@
+import { openMemoryDatabase } from "@/src/testFixtures/memoryStorage";
+
+import { createAttemptRepository } from "../attemptRepository";
+
+const BOOK_WORD_IDS = ["go", "library", "o'clock"];
+
+const right = (wordId) => ({ wordId, isCorrect: true });
+const wrong = (wordId) => ({ wordId, isCorrect: false });
+
+/** Each batch is saved later than the one before it. */
+async function findAfterBatches(batches) {
+  let counter = 0;
+  const repository = createAttemptRepository(await openMemoryDatabase(), {
+    getTime: () => ++counter,
+    createId: () => `id-${++counter}`,
+  });
+  for (const answers of batches) {
+    await repository.recordAnswers({ kind: "test", lessonId: null, answers });
+  }
+  return repository.findIncorrectWords(BOOK_WORD_IDS);
+}
+
+test.each([
+  ["finds nothing without attempts", [], []],
+  ["finds a word that was right and then wrong", [[right("go")], [wrong("go")]], ["go"]],
+  ["omits a word that was wrong and then right", [[wrong("go")], [right("go")]], []],
+  ["lists a word once", [[wrong("go")], [wrong("go"), wrong("go")]], ["go"]],
+  ["finds a word that was wrong once in a batch", [[wrong("go"), right("go")]], ["go"]],
+  ["lists the most recent first", [[wrong("go")], [wrong("library")]], ["library", "go"]],
+  ["omits a word that is not in the book", [[wrong("dodo")]], []],
+  ["finds a word with an apostrophe", [[wrong("o'clock")]], ["o'clock"]],
+])("%s", async (_title, batches, expectedWordIds) => {
+  expect(await findAfterBatches(batches)).toEqual(expectedWordIds);
+});
