@@ -36,8 +36,8 @@ export function AnswerSheetRow({ item, itemNumber, isWrong, onToggle }: Props) {
           <Text variant="title" color={isWrong ? colors.wrong : undefined}>
             {spoken.text}
           </Text>
-          <Text variant="caption" isSecondary>
-            {compact([hint, note]).join(" · ")}
+          <Text variant="caption" isSecondary numberOfLines={1}>
+            {compact([note, hint]).join(" · ")}
           </Text>
         </View>
         <AnswerIcon isCorrect={!isWrong} size={28} />

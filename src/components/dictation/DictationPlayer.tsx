@@ -1,9 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { ButtonRow } from "@/src/components/practice/ButtonRow";
-import { PracticeFooter } from "@/src/components/practice/PracticeFooter";
 import { PracticeHeader } from "@/src/components/practice/PracticeHeader";
+import { Button } from "@/src/components/ui/Button";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { screenStyles } from "@/src/components/ui/Screen";
 import type { DictationItem } from "@/src/domain/dictation/dictationItems";
@@ -56,7 +55,15 @@ export function DictationPlayer({
             pose="cheering"
             title={t("dictation.finishedTitle")}
             message={t("dictation.finishedMessage")}
-          />
+          >
+            {/* Not in a footer, where a second tap would land on the answer sheet's Save. */}
+            <Button label={t("dictation.showAnswers")} onPress={onShowAnswers} />
+            <Button
+              variant="outline"
+              label={t("dictation.listenAgain")}
+              onPress={playback.repeatItem}
+            />
+          </EmptyState>
         ) : (
           <DictationPrompt
             item={item}
@@ -66,14 +73,7 @@ export function DictationPlayer({
           />
         )}
       </ScrollView>
-      {isFinished ? (
-        <PracticeFooter>
-          <ButtonRow
-            secondary={{ label: t("dictation.listenAgain"), onPress: playback.repeatItem }}
-            primary={{ label: t("dictation.showAnswers"), onPress: onShowAnswers }}
-          />
-        </PracticeFooter>
-      ) : (
+      {!isFinished && (
         <DictationControls
           playback={playback}
           colors={colors}

@@ -31,6 +31,7 @@ export function DictationSession({ items, onRetry, onRestart, ...playerProps }: 
     return (
       <PracticeSummary
         answers={savedAnswers}
+        getForm={(wordId) => items.find(({ word }) => word.id === wordId)?.form}
         onRetry={() => onRetry(items.filter((_item, index) => !savedAnswers[index]?.isCorrect))}
         onRestart={onRestart}
       />

@@ -97,5 +97,5 @@ function MistakeList({ wordIds }: { wordIds: string[] }) {
 const styles = StyleSheet.create({
   centred: { flexGrow: 1, justifyContent: "center" },
   content: { paddingBottom: spacing.lg },
-  explanation: { paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+  explanation: { padding: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

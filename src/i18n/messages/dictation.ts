@@ -37,7 +37,7 @@ export const en = {
   previous: "Previous word",
   next: "Next word",
   audioFailed: "The word didn't play. Tap Play to try again.",
-  finishedTitle: "That was the last word!",
+  finishedTitle: "All read!",
   finishedMessage: "Look over what you wrote, then check it yourself or with a parent.",
   listenAgain: "Listen again",
   showAnswers: "Check answers",
@@ -57,7 +57,7 @@ export const en = {
 export const zh: Translation<typeof en> = {
   title: "听写",
   introductionTitle: "准备好纸和笔",
-  introductionMessage: "每个单词读两遍，写在纸上，最后对答案。",
+  introductionMessage: "每个单词读两遍，写完再对答案。",
   chooseWords: "听写范围",
   myWords: "我的单词",
   unitWords: "单元重点词",
@@ -73,7 +73,7 @@ export const zh: Translation<typeof en> = {
       truncated: "最近的 {{count}} 个",
     },
   },
-  start: "开始听写 {{name}} · {{count}} 词",
+  start: "开始听写：{{name}}，{{count}} 词",
   progress: "第 {{number}} 个，共 {{total}} 个",
   wordNumber: "第 {{number}} 个",
   phases: {

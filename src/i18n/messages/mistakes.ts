@@ -12,6 +12,6 @@ export const zh: Translation<typeof en> = {
   title: "错词本",
   explanation: "这些单词上次答错了，答对一次就会移出。",
   emptyTitle: "现在没有错词",
-  emptyMessage: "测试、拼写、完形填空和听写里答错的单词，都会收在这里，方便再练。",
+  emptyMessage: "练习和听写里答错的单词，会收在这里。",
   takeTest: "做一组单词测试",
 };

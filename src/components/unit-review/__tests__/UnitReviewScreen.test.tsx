@@ -25,7 +25,7 @@ test("pronounces the taught form after its headword", async () => {
 
   await act(async () => services.doubles.audio.advanceTime(1000));
 
-  expect(services.playerStore.getState().wordAudioKey).toBe("word_heavier");
+  expect(services.playerStore.getState().wordAudioKey).toBe("form_heavy_heavier");
 });
 
 test("opens a dictation of the unit", async () => {
@@ -41,7 +41,7 @@ test("opens Unlock from a locked unit", async () => {
 
   await user.press(await findButton("Revision and dictation, Unit 2, Locked"));
 
-  expect(await findButton(/Restore/)).toBeOnTheScreen();
+  expect(await screen.findByRole("heading", { name: "Unlock the whole book" })).toBeOnTheScreen();
 });
 
 test("is not offered among the favourites", async () => {

@@ -12,7 +12,13 @@ import {
 const book = createBook(getBundledBookSource());
 
 const createLists = (overrides = {}) =>
-  createDictationLists({ book, newWords: [], incorrectWordIds: [], isUnlocked: false, ...overrides });
+  createDictationLists({
+    book,
+    newWords: [],
+    incorrectWordIds: [],
+    isUnlocked: false,
+    ...overrides,
+  });
 const findList = (lists, kind) => lists.find(({ source }) => source.kind === kind);
 const getTexts = (list) => list.taughtWords.map(({ word, form }) => (form ?? word).text);
 
