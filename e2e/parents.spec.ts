@@ -107,9 +107,11 @@ test.describe("purchase", () => {
 });
 
 test.describe("study time", () => {
-  test.beforeEach(async ({ page, openApp }) => {
+  test.beforeEach(async ({ page, openApp, reader }) => {
     await page.clock.install({ time: "2027-03-10T16:00+08:00" });
     await openApp();
+    await reader.openLesson(firstLesson);
+    await expect(reader.getRow(firstSentence)).toBeVisible();
   });
 
   async function expectMinutesToday(page, minutes) {
@@ -123,7 +125,6 @@ test.describe("study time", () => {
     reader,
     audio,
   }) => {
-    await reader.openLesson(firstLesson);
     await reader.chooseSetting("Play mode", "Loop sentence");
     await page.clock.fastForward("02:00");
     await reader.getRow(secondSentence).tap();
@@ -145,7 +146,6 @@ test.describe("study time", () => {
     reader,
     audio,
   }) => {
-    await reader.openLesson(firstLesson);
     await reader.getRow(secondSentence).tap();
     await reader.expectPlaying(secondSentence);
 
@@ -157,10 +157,7 @@ test.describe("study time", () => {
     await expectMinutesToday(page, 5);
   });
 
-  test("a touch in the Reader restarts the five idle minutes", async ({ page, reader }) => {
-    await reader.openLesson(firstLesson);
-    await expect(reader.getRow(firstSentence)).toBeVisible();
-
+  test("a touch in the Reader restarts the five idle minutes", async ({ page }) => {
     await page.clock.fastForward("04:00");
     await getHeading(page, firstLesson.title).tap();
     await page.clock.fastForward("04:00");
@@ -170,9 +167,7 @@ test.describe("study time", () => {
   });
 
   test.describe("after three minutes in a lesson", () => {
-    test.beforeEach(async ({ page, reader }) => {
-      await reader.openLesson(firstLesson);
-      await expect(reader.getRow(firstSentence)).toBeVisible();
+    test.beforeEach(async ({ page }) => {
       await page.clock.fastForward("03:00");
       await tapButton(page, "Back");
       await expectMinutesToday(page, 3);

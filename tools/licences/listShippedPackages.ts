@@ -9,6 +9,9 @@ import packageJson from "@/package.json";
 
 const PACKAGE_DIRECTORY_PATTERN = /node_modules\/(?:.*\/node_modules\/)?(?:@[^/]+\/)?[^/]+/;
 
+/** Metro writes one section for each module. */
+type IndexSourceMap = { sections: { map: { sources: string[] } }[] };
+
 /**
  * The directories of the direct dependencies, and of every package in the phone bundles. The
  * dependency tree would not do: most of it is Expo's build tooling, which is never shipped.
@@ -43,7 +46,8 @@ async function listBundledFiles(): Promise<string[]> {
       .filter((fileName) => fileName.endsWith(".map"))
       .map(async (fileName): Promise<string[]> => {
         const sourceMap = await readFile(path.join(outputDirectory, fileName), "utf8");
-        return JSON.parse(sourceMap).sources;
+        const { sections }: IndexSourceMap = JSON.parse(sourceMap);
+        return sections.flatMap((section) => section.map.sources);
       });
     return (await Promise.all(sourceLists)).flat();
   } finally {

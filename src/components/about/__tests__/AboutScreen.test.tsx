@@ -45,3 +45,7 @@ test("has a licence for every dependency (npm run licences:generate)", () => {
 
   expect(licensedNames).toEqual(expect.arrayContaining(Object.keys(packageJson.dependencies)));
 });
+
+test("has a licence for a package that only a dependency brings into the bundle", () => {
+  expect(loadLicences().map((licence) => licence.name)).toContain("@react-navigation/core");
+});
