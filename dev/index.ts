@@ -10,12 +10,14 @@ import { getAdBanner } from "./ads/getAdBanner";
 import { createFakeBilling } from "./billing/fakeBilling";
 import { getFakeBillingOptions } from "./billing/fakeBillingOptions";
 import { createBrowserAudioFileStore } from "./browser/browserAudioFileStore";
+import { keepHiddenScreenLayout } from "./browser/keepHiddenScreenLayout";
 import { loadBrowserFonts } from "./browser/loadBrowserFonts";
 import { preventClickThrough } from "./browser/preventClickThrough";
 import { getApiUrl } from "./getApiUrl";
 
 const isBrowser = Platform.OS === "web";
 if (isBrowser) {
+  keepHiddenScreenLayout();
   loadBrowserFonts();
   preventClickThrough();
 }
