@@ -65,7 +65,7 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
   if (isClozeOpen) {
     return (
       <View style={styles.clozeColumn}>
-        <ReaderHeader lesson={lesson} />
+        <ReaderHeader lesson={lesson} isEnglishHidden />
         <ClozeExercise lesson={lesson} onExit={() => setIsClozeOpen(false)} />
       </View>
     );

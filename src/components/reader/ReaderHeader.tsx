@@ -9,12 +9,15 @@ import { FavouriteButton } from "./FavouriteButton";
 
 type Props = {
   lesson: Lesson;
+  /** For the cloze, where the English title would give a blank away. */
+  isEnglishHidden?: boolean;
   children?: ReactNode;
 };
 
-export function ReaderHeader({ lesson, children }: Props) {
+export function ReaderHeader({ lesson, isEnglishHidden, children }: Props) {
   const { t } = useTranslation();
-  const readingMode = useSetting("readingMode");
+  const storedReadingMode = useSetting("readingMode");
+  const readingMode = isEnglishHidden ? "zh" : storedReadingMode;
   const unitName = t("common.unit", { number: lesson.unit });
 
   return (

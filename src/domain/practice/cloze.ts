@@ -87,15 +87,13 @@ function rankTokens(
   previousBlanks: ClozeBlank[],
 ): WordToken[] {
   const tokens = book.getTokens(sentence.id).filter(isWordToken);
-  const titleWords = book.getLesson(sentence.lessonId).title.toLowerCase().split(/\W+/);
   // From the worst drawback to the mildest.
   const drawbacks: ((token: WordToken) => boolean)[] = [
     (token) => isNameToken(book, token),
     (token) => !isContentToken(book, token),
     (token) => token.phraseId !== null,
-    // A word that the sentence repeats, or that the title shows, can be copied.
+    // A word that the sentence repeats can be copied.
     (token) => tokens.some((other) => other !== token && other.wordId === token.wordId),
-    (token) => titleWords.includes(token.surface.toLowerCase()),
     // The translation decides between the options, so it should hold the word's meaning.
     (token) =>
       !listMeaningCharacters(getTokenSense(book, token).zh).some((character) =>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createCloze } from "@/src/domain/practice/cloze";
 import { createPracticeServices, getButton } from "@/src/testFixtures/practiceScreens";
@@ -22,7 +22,8 @@ async function openCloze(settings = {}) {
 }
 
 const getWrongOption = ({ token, options }) => options.find((option) => option !== token.surface);
-const chooseOption = (name) => fireEvent.press(screen.getByRole("radio", { name }));
+const chooseOption = (name) =>
+  fireEvent.press(within(screen.getByLabelText(/^Options for blank/)).getByRole("radio", { name }));
 const getBlank = (number) => screen.getByLabelText(new RegExp(`^Blank ${number},`));
 
 /** Gets the first blank wrong, and the others right. */
@@ -41,6 +42,12 @@ test("shows the translation in the English-only reading mode", async () => {
   const { services, lesson } = await openCloze({ readingMode: "en" });
 
   expect(screen.getByText(services.book.getSentences(lesson.id)[0].zh)).toBeOnTheScreen();
+});
+
+test("hides the English title, which could give a blank away", async () => {
+  const { lesson } = await openCloze();
+
+  expect(screen.queryByText(lesson.title)).not.toBeOnTheScreen();
 });
 
 test("keeps the answer out of a blank's label", async () => {
