@@ -64,12 +64,12 @@ export const zh: Translation<typeof en> = {
   sources: {
     newWords: {
       name: "生词本",
-      empty: "还没有生词，在课文里长按单词添加",
+      empty: "还没有，长按课文单词添加",
       truncated: "最不熟的 {{count}} 个",
     },
     mistakes: {
       name: "错词本",
-      empty: "没有错词，答错的单词会收在这里",
+      empty: "没有错词，答错的会收进来",
       truncated: "最近的 {{count}} 个",
     },
   },
@@ -91,7 +91,7 @@ export const zh: Translation<typeof en> = {
   next: "下一个",
   audioFailed: "没能播放单词，点播放键再试一次。",
   finishedTitle: "全部读完啦！",
-  finishedMessage: "先检查一遍，再自己或请家长对答案。",
+  finishedMessage: "检查一遍，自己或请家长批改。",
   listenAgain: "回去再听",
   showAnswers: "对答案",
   answerSheet: "对答案",

@@ -10,8 +10,8 @@ export const en = {
 
 export const zh: Translation<typeof en> = {
   title: "错词本",
-  explanation: "这些单词上次答错了，答对一次就会移出。",
+  explanation: "上次答错的单词，答对就会移出。",
   emptyTitle: "现在没有错词",
-  emptyMessage: "练习和听写里答错的单词，会收在这里。",
+  emptyMessage: "练习时答错的单词会收在这里。",
   takeTest: "做一组单词测试",
 };

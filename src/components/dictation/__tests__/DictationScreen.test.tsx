@@ -25,7 +25,7 @@ function renderScreen(services) {
   return renderWithServices(<DictationScreen route={route} />, services);
 }
 
-/** Going back and opening Unlock need the app's own stack. */
+/** Toasts, going back and opening Unlock need the whole app. */
 async function renderInApp(services) {
   await renderApp(services);
   await press("New Words", "tab");
@@ -162,7 +162,7 @@ describe("reading", () => {
   });
 
   test("says when a word cannot be played", async () => {
-    const { audio } = await startDictation();
+    const { audio } = await startDictation({ render: renderInApp });
 
     await act(async () =>
       audio.players.forEach((player) => player.emitStatus({ error: "decode" })),
@@ -205,6 +205,7 @@ describe("marking", () => {
 
     await press(/library/, "checkbox");
     await press("Save");
+    await findButton("Done");
 
     expect(await listAttempts()).toMatchObject([
       { kind: "spelling", wordId: "dinosaur", correct: true },
@@ -224,7 +225,7 @@ describe("marking", () => {
   });
 
   test("keeps the marks after a failed save", async () => {
-    const { recordAnswers, listAttempts } = await openAnswerSheet();
+    const { recordAnswers, listAttempts } = await openAnswerSheet({ render: renderInApp });
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
     await press(/library/, "checkbox");
     recordAnswers.mockRejectedValueOnce(new Error("disk full"));
@@ -232,6 +233,7 @@ describe("marking", () => {
     await screen.findByText(/^That wasn't saved/);
 
     await press("Save");
+    await findButton("Done");
 
     expect(await listAttempts()).toMatchObject([{ correct: true }, { correct: false }]);
   });
