@@ -1,4 +1,3 @@
-import { compact } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,18 +16,16 @@ type Props = { form: WordForm };
 export function FormRow({ form }: Props) {
   const { t } = useTranslation();
   const { play } = useWordPlayer();
-  const label = t(`word.forms.${form.label}`);
-  const description = compact([form.text, label, form.expansion]).join(", ");
   return (
     <Touchable
-      aria-label={t("word.pronounce", { text: description })}
+      accessibilityHint={t("word.playWord")}
       onPress={() => void play(form.audioKey)}
       style={styles.row}
     >
       <View style={styles.texts}>
         <View style={styles.name}>
           <Text variant="caption" isSecondary>
-            {label}
+            {t(`word.forms.${form.label}`)}
           </Text>
           <Text variant="heading">{form.text}</Text>
           {form.expansion !== null && <Text>{`= ${form.expansion}`}</Text>}

@@ -5,6 +5,7 @@ import { View, type ViewProps } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
+import { indexGroupsBy } from "@/src/domain/collections";
 import { getSenses, type Sense, type Word, type WordForm } from "@/src/domain/content";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { spacing } from "@/src/theme/metrics";
@@ -40,9 +41,11 @@ export function WordRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const accentColors = useAccentColors();
-  const meanings = uniq([sense, ...getSenses(word)])
-    .map(({ pos, zh }) => `${t(`word.partOfSpeechAbbreviations.${pos}`)} ${zh}`)
-    .join("；");
+  const sensesByPos = indexGroupsBy(uniq([sense, ...getSenses(word)]), ({ pos }) => pos);
+  const meanings = Array.from(sensesByPos, ([pos, senses]) => {
+    const abbreviation = t(`word.partOfSpeechAbbreviations.${pos}`);
+    return `${abbreviation} ${senses.map(({ zh }) => zh).join("；")}`;
+  }).join("；");
 
   return (
     <View style={styles.row}>
