@@ -1,3 +1,6 @@
+// Without these measurements the list has no viewport, and renders every word of the book.
+import "@shopify/flash-list/jestSetup";
+
 import { screen } from "@testing-library/react-native";
 
 import { renderApp } from "@/src/testFixtures/renderApp";
