@@ -3,7 +3,7 @@ import { expect, FREE_LESSONS, listSentences, test } from "./support/playbackFix
 const [lesson] = FREE_LESSONS;
 const sentence = listSentences(lesson)[1];
 const OFFLINE_MESSAGE = "Connect once to download this lesson's audio.";
-const RETRY_MESSAGE = "The audio didn't download. Please try again.";
+const RETRY_MESSAGE = "The audio didn't download. Try again.";
 const CORS_HEADERS = { "access-control-allow-origin": "*" };
 
 const getDownloadProgress = (page) => page.getByRole("progressbar", { name: "Audio download" });
