@@ -14,7 +14,7 @@ async function openSummary({ correctWordIds = [], missedWordIds = [], newWords =
   const wordIds = [...correctWordIds, ...missedWordIds];
   const { user } = await renderPractice("Spelling", { kind: "words", wordIds }, services);
 
-  for (const _wordId of wordIds) {
+  for (let index = 0; index < wordIds.length; index += 1) {
     const word = correctWordIds
       .map(services.book.getWord)
       .find(({ zh }) => screen.queryByRole("heading", { name: zh }));
