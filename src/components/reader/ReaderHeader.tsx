@@ -9,7 +9,7 @@ import { FavouriteButton } from "./FavouriteButton";
 
 type Props = {
   lesson: Lesson;
-  /** For the cloze, where the English title would give a blank away. */
+  /** For the cloze: the English title, also in the star's label, would give a blank away. */
   isEnglishHidden?: boolean;
   children?: ReactNode;
 };
@@ -25,7 +25,7 @@ export function ReaderHeader({ lesson, isEnglishHidden, children }: Props) {
       title={readingMode === "zh" ? lesson.titleZh : lesson.title}
       subtitle={readingMode === "both" ? `${unitName} · ${lesson.titleZh}` : unitName}
     >
-      <FavouriteButton lesson={lesson} />
+      {!isEnglishHidden && <FavouriteButton lesson={lesson} />}
       {children}
     </NavigationHeader>
   );
