@@ -37,6 +37,16 @@ describe("the release configuration", () => {
     expect(config.ios.supportsTablet).toBe(true);
   });
 
+  test("names Simplified Chinese by its script, which keeps the libraries' Chinese strings", () => {
+    expect(config.ios.infoPlist.CFBundleLocalizations).toEqual(["en", "zh-Hans"]);
+  });
+
+  test("keeps a sentence's words in order on a right-to-left Android device", () => {
+    const [application] = config._internal.modResults.android.manifest.manifest.application;
+
+    expect(application.$["android:supportsRtl"]).toBe("false");
+  });
+
   test("asks iOS for no microphone, photo or tracking permission", () => {
     const keys = Object.keys(config.ios.infoPlist);
 

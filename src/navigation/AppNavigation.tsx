@@ -13,6 +13,7 @@ import { ToastHost } from "@/src/components/toast/ToastHost";
 import { UnitReviewScreen } from "@/src/components/unit-review/UnitReviewScreen";
 import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
 import { WordTestScreen } from "@/src/components/word-test/WordTestScreen";
+import { useDeviceLanguage } from "@/src/hooks/useDeviceLanguage";
 import { useTheme } from "@/src/theme/useTheme";
 
 import type { RootStackParamList } from "./routes";
@@ -25,6 +26,7 @@ export function AppNavigation() {
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.canvas } };
+  useDeviceLanguage();
 
   return (
     <NavigationContainer theme={theme}>

@@ -30,10 +30,10 @@ export async function createAppServices(
   i18n: I18n,
 ) {
   const settingsStore = await loadSettingsStore(createSettingsRepository(device.keyValueStorage));
-  const applyLanguage = () =>
-    i18n.changeLanguage(
-      resolveLanguage(settingsStore.getState().language, device.getLanguageCode()),
-    );
+  async function applyLanguage(): Promise<void> {
+    const language = resolveLanguage(settingsStore.getState().language, device.getLanguageCode());
+    if (language !== i18n.language) await i18n.changeLanguage(language);
+  }
   await applyLanguage();
   const database = await openDatabase(device);
 
@@ -63,6 +63,7 @@ export async function createAppServices(
   });
 
   return {
+    applyLanguage,
     book,
     dictionary: createDictionary(book),
     device,
