@@ -34,6 +34,7 @@ export function PositionRow({ lesson }: Props) {
     <View style={styles.row}>
       <RowText>{`${position.number} / ${position.count}`}</RowText>
       <View
+        accessible
         role="progressbar"
         aria-label={t("player.position", position)}
         aria-valuemin={0}

@@ -79,10 +79,12 @@ export const SentenceRow = memo(function SentenceRow({
         accessibilityState={{ selected: isCurrent }}
         accessibilityHint={getHint()}
         accessibilityActions={[
-          { name: "activate" },
+          { name: "activate", label: t("player.play") },
           ...lookupActions.map(({ name, label }) => ({ name, label })),
         ]}
         onAccessibilityAction={runAccessibilityAction}
+        // iOS reports a double tap here, and not as the "activate" action.
+        onAccessibilityTap={() => onPlay(sentence.id)}
         // The capture phase runs before a word reports itself, and never claims the touch.
         onStartShouldSetResponderCapture={() => {
           setTouchedToken(null);

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
@@ -22,6 +22,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
+    // The keyboard would cover the toast.
+    Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeout = setTimeout(hideToast, TOAST_DURATION_MS);
     return () => clearTimeout(timeout);

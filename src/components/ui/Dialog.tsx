@@ -11,7 +11,7 @@ type Props = {
   isOpen: boolean;
   title: string;
   message?: string;
-  /** Called by Android's back button. */
+  /** Called by Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
   children: ReactNode;
 };
@@ -30,7 +30,7 @@ export function Dialog({ isOpen, title, message, onClose, children }: Props) {
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim} onAccessibilityEscape={onClose}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
           <View style={styles.dialog}>
             <Text role="heading" variant="title">

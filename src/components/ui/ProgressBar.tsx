@@ -17,6 +17,7 @@ export function ProgressBar({ percent, label, color, trackColor, height = 6, sty
   const { colors } = useTheme();
   return (
     <View
+      accessible={Boolean(label)}
       role="progressbar"
       aria-hidden={!label}
       aria-label={label}

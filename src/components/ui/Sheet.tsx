@@ -68,7 +68,7 @@ export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
       supportedOrientations={["portrait", "landscape"]}
       onRequestClose={closeSheet}
     >
-      <GestureHandlerRootView style={styles.scrim}>
+      <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={closeSheet}>
         <Pressable
           role="button"
           aria-label={t("common.close")}

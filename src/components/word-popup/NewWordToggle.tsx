@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/src/components/ui/Button";
 import { Text } from "@/src/components/ui/Text";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useNewWordToggle } from "@/src/hooks/useNewWords";
 import { useTheme } from "@/src/theme/useTheme";
 
@@ -14,6 +15,7 @@ export function NewWordToggle({ wordId }: Props) {
   const { colors } = useTheme();
   const { isNewWord, toggleNewWord, hasFailed } = useNewWordToggle(wordId);
   const removeColors = { background: colors.brandSoft, foreground: colors.brandStrong };
+  useAnnouncement(hasFailed ? t("common.saveFailed") : undefined);
   return (
     <>
       {/* The sheet covers the toast that reports a failed save. */}

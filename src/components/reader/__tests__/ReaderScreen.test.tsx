@@ -34,6 +34,18 @@ test("plays the sentence that a screen reader activates", async () => {
   expect(getPlayerState()).toMatchObject({ sentenceId: sentences[2].id, status: "playing" });
 });
 
+test("plays the sentence that VoiceOver double-taps", async () => {
+  await fireEvent(getRow(sentences[2]), "accessibilityTap");
+
+  expect(getPlayerState()).toMatchObject({ sentenceId: sentences[2].id, status: "playing" });
+});
+
+test("gives a screen reader the position in the lesson", async () => {
+  await runRowAction(sentences[2], "activate");
+
+  expect(screen.getByRole("progressbar", { value: { now: 3 } })).toBeOnTheScreen();
+});
+
 test("gives a screen reader an action that looks up a word", async () => {
   const { accessibilityActions } = getRow(sentences[0]).props;
   const action = accessibilityActions.find(({ label }) => label === "Look up classroom");
