@@ -8,6 +8,7 @@ import Settings from "lucide-react-native/icons/settings";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Highlight } from "@/src/components/ui/Highlight";
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
@@ -48,12 +49,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 navigation.navigate(name);
               }}
             >
-              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <Highlight style={[styles.pill, isSelected && styles.selectedPill]}>
                 <Icon
                   icon={TAB_ICONS[name]}
                   color={isSelected ? colors.onBrand : colors.secondaryText}
                 />
-              </View>
+              </Highlight>
               <Text
                 variant="tag"
                 isSecondary={!isSelected}

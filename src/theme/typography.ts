@@ -4,6 +4,12 @@ import type { TextStyle } from "react-native";
 const TEXT_FONT = "Nunito";
 const PHONETIC_FONT = "Andika";
 
+/** Beyond this, system font scaling pushes the controls of a small phone off the screen. */
+export const MAX_FONT_SCALE = 1.6;
+
+/** For text that is already large, or sits in a control whose width is fixed by the screen. */
+export const REDUCED_MAX_FONT_SCALE = 1.25;
+
 export const typography = {
   hero: { fontFamily: TEXT_FONT, fontWeight: "800", fontSize: 40, lineHeight: 52 },
   display: { fontFamily: TEXT_FONT, fontWeight: "800", fontSize: 28, lineHeight: 38 },

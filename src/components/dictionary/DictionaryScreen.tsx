@@ -62,6 +62,11 @@ export function DictionaryScreen() {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  titleRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   browseModes: { flexShrink: 1, paddingTop: spacing.xs },
 });

@@ -7,10 +7,9 @@ import { TextInput, View, type TextInputInstance } from "react-native";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { IconButton } from "@/src/components/ui/IconButton";
-import { MAX_FONT_SCALE } from "@/src/components/ui/Text";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
-import { typography } from "@/src/theme/typography";
+import { MAX_FONT_SCALE, typography } from "@/src/theme/typography";
 import { useTheme } from "@/src/theme/useTheme";
 
 type Props = { query: string; onChangeQuery: (query: string) => void };

@@ -6,6 +6,7 @@ import { useLessonTextStyle } from "@/src/hooks/useLessonTextStyle";
 import type { Concealment } from "@/src/hooks/useRecitation";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { radii } from "@/src/theme/metrics";
+import { useFontScale } from "@/src/theme/useFontScale";
 
 const LETTER_WIDTH_EM = 0.5;
 
@@ -19,7 +20,9 @@ export function ConcealedWord({ token, concealment }: Props) {
   const styles = useStyles();
   const fontStyle = useLessonTextStyle().en;
   const visibleText = concealment === "initials" ? token.surface.charAt(0) : "";
-  const { fontSize, lineHeight } = fontStyle;
+  const fontScale = useFontScale();
+  const fontSize = fontStyle.fontSize * fontScale;
+  const lineHeight = fontStyle.lineHeight * fontScale;
   const blankWidth = (token.surface.length - visibleText.length) * fontSize * LETTER_WIDTH_EM;
 
   return (

@@ -8,10 +8,12 @@ import { Icon } from "@/src/components/ui/Icon";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Text } from "@/src/components/ui/Text";
 import type { Lesson } from "@/src/domain/content";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLessonDownload } from "@/src/hooks/useDownloads";
 import { useLessonPlayer } from "@/src/hooks/usePlayer";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useTheme, useUnitColors } from "@/src/theme/useTheme";
 
 type Props = { lesson: Lesson };
@@ -19,11 +21,9 @@ type Props = { lesson: Lesson };
 /** Sits between the text and the player, so that the text does not move when it comes and goes. */
 export function DownloadBanner({ lesson }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const styles = useStyles();
   const unitColors = useUnitColors(lesson.unit);
   const download = useLessonDownload(lesson.id);
-  const { prepareLesson } = useLessonPlayer();
 
   if (download.status === "missing" || download.status === "cached") return null;
 
@@ -31,7 +31,7 @@ export function DownloadBanner({ lesson }: Props) {
     const percent = Math.round(100 * download.progress);
     return (
       <View style={[styles.banner, styles.progressBanner]}>
-        <Text variant="caption" isSecondary>
+        <Text variant="caption" isSecondary maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {t("reader.downloading", { percent })}
         </Text>
         <ProgressBar
@@ -44,12 +44,22 @@ export function DownloadBanner({ lesson }: Props) {
     );
   }
 
-  const isOffline = download.status === "offline";
+  return <DownloadError lesson={lesson} isOffline={download.status === "offline"} />;
+}
+
+function DownloadError({ lesson, isOffline }: Props & { isOffline: boolean }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { prepareLesson } = useLessonPlayer();
+  const message = t(isOffline ? "reader.offline" : "reader.downloadFailed");
+  useAnnouncement(message);
+
   return (
     <View role="alert" style={[styles.banner, styles.errorBanner]}>
       <Icon icon={isOffline ? WifiOff : CircleAlert} color={colors.brandStrong} />
-      <Text variant="label" style={styles.flexible}>
-        {t(isOffline ? "reader.offline" : "reader.downloadFailed")}
+      <Text variant="label" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE} style={styles.flexible}>
+        {message}
       </Text>
       <Chip label={t("common.retry")} onPress={() => prepareLesson(lesson.id)} />
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CharacterAvatar } from "@/src/components/art/CharacterAvatar";
 import { Oriole } from "@/src/components/art/Oriole";
+import { Highlight } from "@/src/components/ui/Highlight";
 import { Text } from "@/src/components/ui/Text";
 import type { Sentence } from "@/src/domain/content";
 import { useBook } from "@/src/hooks/useBook";
@@ -28,7 +29,7 @@ export function SentenceFrame({ sentence, isHighlighted, isTranslationVisible, c
   const hasSpeakers = book.getSentences(sentence.lessonId).some(({ speakerId }) => speakerId);
 
   return (
-    <View
+    <Highlight
       style={[
         styles.frame,
         isCompact && styles.compactFrame,
@@ -48,7 +49,7 @@ export function SentenceFrame({ sentence, isHighlighted, isTranslationVisible, c
           </Text>
         )}
       </View>
-    </View>
+    </Highlight>
   );
 }
 

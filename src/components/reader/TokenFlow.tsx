@@ -6,6 +6,7 @@ import { isWordToken, type WordToken } from "@/src/domain/content";
 import { groupTokensBySpace } from "@/src/domain/tokenGroups";
 import { useBook } from "@/src/hooks/useBook";
 import { useLessonTextStyle } from "@/src/hooks/useLessonTextStyle";
+import { useFontScale } from "@/src/theme/useFontScale";
 
 const SPACE_WIDTH_EM = 0.28;
 
@@ -18,9 +19,10 @@ type Props = {
 export function TokenFlow({ sentenceId, renderWord }: Props) {
   const groups = groupTokensBySpace(useBook().getTokens(sentenceId));
   const textStyle = useLessonTextStyle().en;
+  const columnGap = textStyle.fontSize * useFontScale() * SPACE_WIDTH_EM;
 
   return (
-    <View style={[styles.flow, { columnGap: textStyle.fontSize * SPACE_WIDTH_EM }]}>
+    <View style={[styles.flow, { columnGap }]}>
       {groups.map((group, groupIndex) => (
         <View key={groupIndex} style={styles.group}>
           {group.map((token) => (

@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "r
 
 import type { Colors } from "@/src/theme/colors";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useTheme } from "@/src/theme/useTheme";
 
 import { Icon } from "./Icon";
@@ -56,7 +57,12 @@ export function Button({
       {icon && !isBusy && (
         <Icon icon={icon} size={20} color={foreground} fill={isIconFilled ? foreground : "none"} />
       )}
-      <Text variant="heading" color={foreground} style={styles.label}>
+      <Text
+        variant="heading"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        color={foreground}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useTheme } from "@/src/theme/useTheme";
 
 import { Icon } from "./Icon";
@@ -34,7 +35,13 @@ export function Chip({ label, onPress, icon, isSelected, colors }: Props) {
     >
       <View style={[styles.pill, { backgroundColor: background }]}>
         {icon && <Icon icon={icon} size={17} color={foreground} />}
-        <Text variant="label" color={foreground} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          color={foreground}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -46,6 +53,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: MIN_TOUCH_TARGET,
     minWidth: MIN_TOUCH_TARGET,
+    maxWidth: "100%",
     justifyContent: "center",
     flexShrink: 1,
   },

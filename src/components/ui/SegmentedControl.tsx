@@ -2,9 +2,13 @@ import { View } from "react-native";
 
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 
+import { Highlight } from "./Highlight";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+const SEGMENT_MARGIN = spacing.xs + 3;
 
 type Props<Value> = {
   /** Names the group for screen readers. */
@@ -36,13 +40,18 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(value)}
-            style={styles.target}
+            style={[styles.target, isFullWidth && styles.growingTarget]}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
-              <Text variant="label" isSecondary={!isSelected} numberOfLines={1}>
+            <Highlight style={[styles.segment, isSelected && styles.selectedSegment]}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+                isSecondary={!isSelected}
+                numberOfLines={1}
+              >
                 {getLabel(value)}
               </Text>
-            </View>
+            </Highlight>
           </Touchable>
         );
       })}
@@ -62,15 +71,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.divider,
   },
-  target: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: MIN_TOUCH_TARGET,
-    minHeight: MIN_TOUCH_TARGET,
-    paddingVertical: spacing.xs + 3,
-  },
+  target: { flexShrink: 1, minWidth: MIN_TOUCH_TARGET, paddingVertical: SEGMENT_MARGIN },
+  // Unlike a browser, Yoga stretches a content-sized parent to its limit when a child grows.
+  growingTarget: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: MIN_TOUCH_TARGET - 2 * SEGMENT_MARGIN,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,
     alignItems: "center",

@@ -1,10 +1,14 @@
 import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 
-import { typography, type TextVariant } from "@/src/theme/typography";
+import {
+  MAX_FONT_SCALE,
+  REDUCED_MAX_FONT_SCALE,
+  typography,
+  type TextVariant,
+} from "@/src/theme/typography";
 import { useTheme } from "@/src/theme/useTheme";
 
-/** Beyond this, system font scaling pushes the controls of a small phone off the screen. */
-export const MAX_FONT_SCALE = 1.6;
+const LARGE_VARIANTS: TextVariant[] = ["hero", "display", "title"];
 
 type Props = TextProps & {
   variant?: TextVariant;
@@ -18,7 +22,9 @@ export function Text({ variant = "body", isSecondary, color, style, ...textProps
   const defaultColor = isSecondary ? colors.secondaryText : colors.text;
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={
+        LARGE_VARIANTS.includes(variant) ? REDUCED_MAX_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[styles[variant], { color: color ?? defaultColor }, style]}
       {...textProps}
     />
