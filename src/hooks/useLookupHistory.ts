@@ -41,7 +41,7 @@ export function useLookupHistory(firstLookup: WordLookup): LookupHistory {
     setHistory({ lookupKey, laterPages: [...laterPages, nextPage] });
 
   // Playing a word pauses the lesson permanently, so the temporary pause must come first.
-  usePausedPlayback(true);
+  usePausedPlayback(lookupKey);
   useEffect(() => {
     void wordPlayer.play(firstAudioKey);
     return wordPlayer.stop;

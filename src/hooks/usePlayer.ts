@@ -55,8 +55,9 @@ export function usePreparedLesson(lessonId: string): void {
   useEffect(() => void prepareLesson(lessonId), [lessonId, prepareLesson]);
 }
 
-/** Pauses the lesson while `isActive`, and afterwards resumes it only if this hook paused it. */
-export function usePausedPlayback(isActive: boolean): void {
-  const { pauseTemporarily } = useLessonPlayer();
-  useEffect(() => (isActive ? pauseTemporarily() : undefined), [isActive, pauseTemporarily]);
+/** Pauses the lesson for each `pauseKey`, and on unmount resumes it only if this hook paused it. */
+export function usePausedPlayback(pauseKey: string): void {
+  const { pauseTemporarily, endTemporaryPause } = useLessonPlayer();
+  useEffect(() => pauseTemporarily(), [pauseKey, pauseTemporarily]);
+  useEffect(() => endTemporaryPause, [endTemporaryPause]);
 }

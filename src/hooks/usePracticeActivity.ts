@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import type { StudyTarget } from "@/src/domain/studyTime";
@@ -5,13 +6,18 @@ import type { StudyTarget } from "@/src/domain/studyTime";
 import { useLessonPlayer, useWordPlayer } from "./usePlayer";
 import { useStudyActivity } from "./useStudyTime";
 
-/** Pauses the lesson on entry, counts study time, and stops a word's audio on exit. */
+/**
+ * While the calling screen is focused, counts study time and keeps the lesson silent, because its
+ * audio could give an answer away. Stops a word's audio when the focus is lost.
+ */
 export function usePracticeActivity(target: Partial<StudyTarget>): void {
-  const { pause } = useLessonPlayer();
+  const { unloadLesson } = useLessonPlayer();
   const { stop } = useWordPlayer();
+  const isFocused = useIsFocused();
   useStudyActivity(target);
   useEffect(() => {
-    pause();
+    if (!isFocused) return;
+    unloadLesson();
     return stop;
-  }, [pause, stop]);
+  }, [isFocused, unloadLesson, stop]);
 }

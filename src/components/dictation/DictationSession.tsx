@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { PracticeSummary } from "@/src/components/practice/PracticeSummary";
 import { ConfirmDialog } from "@/src/components/ui/ConfirmDialog";
 import type { DictationItem } from "@/src/domain/dictation/dictationItems";
 import type { DictationSource } from "@/src/domain/dictation/dictationLists";
@@ -10,6 +9,7 @@ import { useLeaveConfirmation } from "@/src/hooks/useLeaveConfirmation";
 
 import { AnswerSheet } from "./AnswerSheet";
 import { DictationPlayer } from "./DictationPlayer";
+import { DictationSummary } from "./DictationSummary";
 
 type Props = {
   source: DictationSource;
@@ -29,10 +29,10 @@ export function DictationSession({ items, onRetry, onRestart, ...playerProps }: 
 
   if (savedAnswers) {
     return (
-      <PracticeSummary
+      <DictationSummary
+        items={items}
         answers={savedAnswers}
-        getForm={(wordId) => items.find(({ word }) => word.id === wordId)?.form}
-        onRetry={() => onRetry(items.filter((_item, index) => !savedAnswers[index]?.isCorrect))}
+        onRetry={onRetry}
         onRestart={onRestart}
       />
     );

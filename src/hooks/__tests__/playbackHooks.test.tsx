@@ -106,7 +106,7 @@ test("the sleep timer's minutes are rounded up", async () => {
 test("usePausedPlayback pauses until it unmounts", async () => {
   const { app, wrapper } = await createHarness();
   await app.startPlaying("a-2");
-  const { unmount } = await renderHook(() => usePausedPlayback(true), { wrapper });
+  const { unmount } = await renderHook(() => usePausedPlayback("library"), { wrapper });
   expect(app.getState().status).toBe("paused");
 
   await unmount();

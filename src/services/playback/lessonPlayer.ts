@@ -40,13 +40,12 @@ export function createLessonPlayer(dependencies: Dependencies) {
   const { book, transport, playlist, clipCache, playerStore, settingsStore } = dependencies;
   /** The lesson that a Reader opened last. */
   let preparedLessonId: string | null = null;
-  /** Identifies the `pauseTemporarily` call that may still resume playback. */
-  let temporaryPause: symbol | null = null;
+  let isPausedTemporarily = false;
 
   const isActive = () => isPlayingOrLoading(playerStore.getState().status);
 
   playerStore.subscribe(({ status }) => {
-    if (status !== "paused") temporaryPause = null;
+    if (status !== "paused") isPausedTemporarily = false;
   });
 
   function findCurrentSentence() {
@@ -68,7 +67,7 @@ export function createLessonPlayer(dependencies: Dependencies) {
   }
 
   function pause(): void {
-    temporaryPause = null;
+    isPausedTemporarily = false;
     transport.pause();
   }
 
@@ -130,15 +129,21 @@ export function createLessonPlayer(dependencies: Dependencies) {
       if (current) startSentence(getPreviousSentenceId(current.lesson, current.sentenceId));
     },
 
-    /** The returned function resumes only if this call paused, and no other command has followed. */
-    pauseTemporarily(): () => void {
-      if (!isActive()) return () => {};
+    /** Pauses, and leaves the headphone buttons nothing to play. Play restarts the sentence. */
+    unloadLesson(): void {
+      pause();
+      transport.clearPlaylist();
+    },
+
+    pauseTemporarily(): void {
+      if (!isActive()) return;
       transport.pause();
-      const ownPause = Symbol();
-      temporaryPause = ownPause;
-      return () => {
-        if (temporaryPause === ownPause) transport.resume();
-      };
+      isPausedTemporarily = true;
+    },
+
+    /** Resumes only if `pauseTemporarily` paused, and no other command has followed. */
+    endTemporaryPause(): void {
+      if (isPausedTemporarily) transport.resume();
     },
 
     /** Downloads and cuts the lesson, so that a tap plays at once. Never disturbs playback. */

@@ -152,9 +152,10 @@ export function createTransport(dependencies: Dependencies) {
 
   /** The sentence that Play starts from. */
   function findResumeSentence(): Sentence | undefined {
-    const { sentenceId } = playerStore.getState();
+    const { sentenceId, status } = playerStore.getState();
     if (sentenceId === null) return undefined;
-    return playlist.getPosition()?.clip.sentence ?? book.getSentence(sentenceId);
+    const sentence = playlist.getPosition()?.clip.sentence ?? book.getSentence(sentenceId);
+    return status === "ended" ? book.getSentences(sentence.lessonId)[0] : sentence;
   }
 
   function resume(): void {
@@ -183,9 +184,14 @@ export function createTransport(dependencies: Dependencies) {
     if (sentence) void openSentence(sentence, { shouldPlay });
   }
 
-  function stop(): void {
+  /** Abandons a pending request too, which would otherwise fill the playlist again. */
+  function clearPlaylist(): void {
     requestId += 1;
     playlist.replace([]);
+  }
+
+  function stop(): void {
+    clearPlaylist();
     playerStore.setState({ status: "idle", lessonId: null, sentenceId: null, sleepTimer: null });
   }
 
@@ -204,6 +210,7 @@ export function createTransport(dependencies: Dependencies) {
     publishState,
     loadPlaylist,
     rebuildPlaylist,
+    clearPlaylist,
     awaitAudio,
     openSentence,
     cueClip,

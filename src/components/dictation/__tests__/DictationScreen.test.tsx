@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { createTestServices } from "@/src/testFixtures/createTestServices";
@@ -161,6 +161,19 @@ describe("reading", () => {
     expect(screen.getByText("Paused")).toBeOnTheScreen();
   });
 
+  test("keeps the headphone button from resuming the lesson", async () => {
+    const { services, audio } = await openSetup(["library"]);
+    const getStatus = () => services.playerStore.getState().status;
+    await act(() => services.lessonPlayer.playSentence("library-saturday-02"));
+    await waitFor(() => expect(getStatus()).toBe("playing"));
+    await press(/^Start New Words/);
+
+    await act(async () => audio.pressPlayPause());
+    await act(async () => audio.advanceTime(STEP_MS));
+
+    expect(getStatus()).toBe("paused");
+  });
+
   test("says when a word cannot be played", async () => {
     const { audio } = await startDictation({ render: renderInApp });
 
@@ -244,6 +257,17 @@ describe("marking", () => {
     await press("Back");
 
     expect(getHeading("Leave the dictation?")).toBeOnTheScreen();
+  });
+
+  test("counts the summary as study time", async () => {
+    const { services, advanceTime } = await openAnswerSheet();
+    await press("Save");
+    await findButton("Done");
+    const secondsBefore = await services.studyRepository.getTotalSeconds();
+
+    await advanceTime(12_000);
+
+    expect(await services.studyRepository.getTotalSeconds()).toBeGreaterThan(secondsBefore);
   });
 
   test("dictates the missed words again from the summary", async () => {

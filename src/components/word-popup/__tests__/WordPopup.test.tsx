@@ -130,6 +130,18 @@ describe("audio", () => {
     await waitFor(() => expect(getPlayerStatus()).toBe("playing"));
   });
 
+  test("resumes a lesson that was playing at the panel's second lookup", async () => {
+    const renderPanel = (wordId) => <WordPanel lookup={{ wordId }} onClose={() => {}} />;
+    const { rerender, unmount } = await renderWithServices(renderPanel("library"), services);
+    await act(() => services.lessonPlayer.playSentence("library-saturday-02"));
+    await waitFor(() => expect(getPlayerStatus()).toBe("playing"));
+    await rerender(renderPanel("answer"));
+
+    await unmount();
+
+    expect(getPlayerStatus()).toBe("playing");
+  });
+
   test("leaves a paused lesson paused on closing", async () => {
     await startLesson();
     services.lessonPlayer.pause();

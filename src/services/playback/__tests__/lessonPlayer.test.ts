@@ -158,10 +158,10 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
       const app = await createHarness();
       await app.startPlaying("a-1");
 
-      const resume = app.player.pauseTemporarily();
+      app.player.pauseTemporarily();
       actDuringPause(app);
       await app.advance(SENTENCE_MS);
-      resume();
+      app.player.endTemporaryPause();
       await app.advance(START_MS);
 
       expect(app.getAudibleSentenceId()).toBe(expectedId);
@@ -172,10 +172,40 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
       await app.startPlaying("a-1");
       app.player.pause();
 
-      app.player.pauseTemporarily()();
+      app.player.pauseTemporarily();
+      app.player.endTemporaryPause();
       await app.advance(START_MS);
 
       expect(app.getAudibleSentenceId()).toBeNull();
+    });
+  });
+
+  describe("after unloadLesson", () => {
+    test.each(["pressPlayPause", "pressNext"])("%s on headphones plays nothing", async (button) => {
+      const app = await createHarness();
+      await app.startPlaying("a-2");
+      app.player.unloadLesson();
+
+      app.audio[button]();
+      await app.advance(START_MS);
+
+      expect(app.getAudibleSentenceId()).toBeNull();
+      expect(app.getState()).toMatchObject({ status: "paused", sentenceId: "a-2" });
+    });
+
+    test.each([
+      ["the paused sentence", 0, "a-2"],
+      ["a lesson that has ended", LESSON_MS, "a-1"],
+    ])("Play restarts %s", async (_title, playedMs, expectedId) => {
+      const app = await createHarness();
+      await app.startPlaying("a-2");
+      await app.advance(playedMs);
+      app.player.unloadLesson();
+
+      app.player.toggle();
+      await app.advance(START_MS);
+
+      expect(app.getAudibleSentenceId()).toBe(expectedId);
     });
   });
 
