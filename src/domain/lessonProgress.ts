@@ -45,7 +45,7 @@ export function findResumePoint(
     getLessonPercent(candidate, progressByLessonId.get(candidate.id)) === 100;
   const lastSentenceId = progressByLessonId.get(lesson.id)?.lastSentenceId;
   const sentenceIndex = lastSentenceId ? lesson.sentenceIds.indexOf(lastSentenceId) : 0;
-  const isAtEnd = sentenceIndex === lesson.sentenceIds.length - 1;
+  const isAtEnd = lastSentenceId === null || sentenceIndex === lesson.sentenceIds.length - 1;
   if (!isAtEnd || !isComplete(lesson)) return { lesson, sentenceIndex: Math.max(sentenceIndex, 0) };
 
   const nextLesson = playableLessons

@@ -16,7 +16,7 @@ export type Favourite = { lessonId: string; addedAt: number };
 export type LessonProgress = {
   lessonId: string;
   playedSentenceIds: string[];
-  /** Where the continue card resumes. */
+  /** Where the continue card resumes. Null before the first sentence and after the last. */
   lastSentenceId: string | null;
   /** A percentage. */
   clozeBestScore: number | null;

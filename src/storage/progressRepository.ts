@@ -21,8 +21,8 @@ export function createProgressRepository(database: Database, getTime: () => numb
     recordOpened: (lessonId: string) =>
       updateProgress(lessonId, () => ({ lastOpenedAt: getTime() })),
 
-    /** Makes `sentenceId` the resume point, and its lesson the most recent one. */
-    recordPosition: (lessonId: string, sentenceId: string) =>
+    /** Makes the lesson the most recent one. `sentenceId` is its resume point, or null at its end. */
+    recordPosition: (lessonId: string, sentenceId: string | null) =>
       updateProgress(lessonId, () => ({ lastSentenceId: sentenceId, lastOpenedAt: getTime() })),
 
     recordPlayedSentence: (lessonId: string, sentenceId: string) =>

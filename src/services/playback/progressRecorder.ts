@@ -1,6 +1,4 @@
-import type { Book } from "@/src/domain/book";
 import type { Sentence } from "@/src/domain/content";
-import { getResumeSentenceId } from "@/src/domain/playOrder";
 import type { ProgressRepository } from "@/src/storage/progressRepository";
 import type { PlayerStore } from "@/src/stores/playerStore";
 
@@ -9,7 +7,6 @@ import type { ClipPosition } from "./clipPlaylist";
 const STARTED_POSITION_MS = 80;
 
 type Dependencies = {
-  book: Book;
   playerStore: PlayerStore;
   progressRepository: Pick<ProgressRepository, "recordPosition" | "recordPlayedSentence">;
   reportSaveError: (error: unknown) => void;
@@ -19,7 +16,7 @@ export type ProgressRecorder = ReturnType<typeof createProgressRecorder>;
 
 /** Saves the resume point whenever the player moves, and each sentence that is played. */
 export function createProgressRecorder(dependencies: Dependencies) {
-  const { book, playerStore, progressRepository, reportSaveError } = dependencies;
+  const { playerStore, progressRepository, reportSaveError } = dependencies;
   let isResumePointSaved = true;
   let playedSentenceId: string | null = null;
 
@@ -28,9 +25,7 @@ export function createProgressRecorder(dependencies: Dependencies) {
     if (isResumePointSaved || lessonId === null) return;
     isResumePointSaved = true;
     const lastSentenceId = status === "ended" ? null : sentenceId;
-    progressRepository
-      .recordPosition(lessonId, getResumeSentenceId(book.getLesson(lessonId), lastSentenceId))
-      .catch(reportSaveError);
+    progressRepository.recordPosition(lessonId, lastSentenceId).catch(reportSaveError);
   }
 
   function savePlayedSentence(sentence: Sentence): void {

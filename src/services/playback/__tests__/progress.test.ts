@@ -1,3 +1,4 @@
+import { findResumePoint } from "@/src/domain/lessonProgress";
 import { PLATFORMS } from "@/src/testFixtures/playback/audioDouble";
 import {
   createPlaybackHarness,
@@ -60,13 +61,18 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     expect(recordPosition.mock.calls).toEqual([["a", "a-3"]]);
   });
 
-  test("a lesson that has ended resumes from its first sentence", async () => {
+  test.each([
+    ["the next lesson after a lesson was heard in full", "a-1", "c"],
+    ["the same lesson after only its end was heard", "a-4", "a"],
+  ])("the resume point is the start of %s", async (_title, firstSentenceId, expectedLessonId) => {
     const app = await createHarness();
 
-    await app.startPlaying("a-4");
-    await app.advance(2 * SENTENCE_MS);
+    await app.startPlaying(firstSentenceId);
+    await app.advance(5 * SENTENCE_MS);
 
-    expect((await app.getProgress("a")).lastSentenceId).toBe("a-1");
+    const progressByLessonId = new Map([["a", await app.getProgress("a")]]);
+    const point = findResumePoint(app.book.lessons, progressByLessonId, { isUnlocked: false });
+    expect(point).toMatchObject({ lesson: { id: expectedLessonId }, sentenceIndex: 0 });
   });
 
   test("a failed save is shown, and playback continues", async () => {
