@@ -29,6 +29,12 @@ export function ServicesProvider({ loadServices, children }: Props) {
       .finally(hideSplashScreen);
   }, [loadServices, attemptNumber]);
 
+  /** Hides Retry, so that a double tap cannot open the database twice. */
+  function retryLoading() {
+    setHasFailed(false);
+    setAttemptNumber(attemptNumber + 1);
+  }
+
   if (services) {
     return (
       <ServicesContext value={services}>
@@ -41,7 +47,7 @@ export function ServicesProvider({ loadServices, children }: Props) {
     <ErrorScreen
       title={t("common.startupErrorTitle")}
       message={t("common.startupErrorMessage")}
-      onRetry={() => setAttemptNumber(attemptNumber + 1)}
+      onRetry={retryLoading}
     />
   );
 }

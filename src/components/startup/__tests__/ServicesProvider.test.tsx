@@ -23,6 +23,16 @@ test("opens the app on Retry after the database failed to open", async () => {
   expect(await screen.findByRole("tab", { name: "Book" })).toBeOnTheScreen();
 });
 
+test("offers no second Retry while the database is opening", async () => {
+  const openSqlConnection = jest.fn(() => new Promise(() => {}));
+  openSqlConnection.mockRejectedValueOnce(new Error("database is locked"));
+  await renderWithConnection(openSqlConnection);
+
+  await userEvent.press(await screen.findByRole("button", { name: "Retry" }));
+
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+});
+
 test("shows the error and keeps the data when the database fails to migrate", async () => {
   const connection = await openMemoryConnection();
   await connection.execute("CREATE TABLE new_words AS SELECT 'library' AS word_id");
