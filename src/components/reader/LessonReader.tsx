@@ -53,6 +53,7 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
     lessonPlayer.stop();
     lessonPlayer.setShadowing(null);
     lessonPlayer.prepareLesson(lesson.id);
+    setLookup(null);
     recitation.setConcealment("initials");
   }
 
