@@ -65,7 +65,7 @@ export function DictationSetup({ selectedSource, onSelect, onStart }: Props) {
         {lists ? (
           <View role="radiogroup" aria-label={t("dictation.chooseWords")}>
             {renderSection(t("dictation.myWords"), pupilLists)}
-            {renderSection(t("dictation.unitWords"), unitLists)}
+            {unitLists.length > 0 && renderSection(t("dictation.unitWords"), unitLists)}
           </View>
         ) : (
           <ActivityIndicator aria-label={t("common.loading")} style={styles.loading} />

@@ -35,10 +35,11 @@ export function createDictationLists(context: Context): DictationList[] {
     word: book.getWord(wordId),
     form: undefined,
   }));
+  const unitLists = book.info.units.map(({ number }) => createUnitList(number, context));
   return [
     createLimitedList({ kind: "newWords" }, leastMasteredWords),
     createLimitedList({ kind: "mistakes" }, listTaughtWords(book, incorrectWordIds)),
-    ...book.info.units.map(({ number }) => createUnitList(number, context)),
+    ...unitLists.filter(({ taughtWords }) => taughtWords.length > 0),
   ];
 }
 

@@ -54,6 +54,15 @@ test("omits a word that is not written in letters", () => {
   expect(getTexts(findList(lists, "mistakes"))).toEqual([]);
 });
 
+test("omits a unit without key words", () => {
+  const source = getBundledBookSource();
+  const units = source.info.units.map((unit) => ({ ...unit, keyWords: [] }));
+
+  const lists = createLists({ book: createBook({ ...source, info: { ...source.info, units } }) });
+
+  expect(findList(lists, "unit")).toBeUndefined();
+});
+
 test.each([
   ["an empty list", { kind: "newWords" }, false, 1],
   ["a locked unit", { kind: "unit", unitNumber: 2 }, false, 1],
