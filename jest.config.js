@@ -29,7 +29,11 @@ module.exports = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")})/)`],
-  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/src/testFixtures/setupJest.ts"],
+  setupFiles: [
+    "react-native-gesture-handler/jestSetup",
+    "@shopify/flash-list/jestSetup",
+    "<rootDir>/src/testFixtures/setupJest.ts",
+  ],
   setupFilesAfterEnv: ["<rootDir>/src/testFixtures/setupQueryNotifications.ts"],
   testTimeout: 30_000,
 };

@@ -1,5 +1,4 @@
 // Without these measurements the list has no viewport, and renders every word of the book.
-import "@shopify/flash-list/jestSetup";
 
 import { screen } from "@testing-library/react-native";
 
