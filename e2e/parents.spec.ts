@@ -1,12 +1,14 @@
 import lessons from "../src/data/generated/lessons.json";
 import { passParentalGate } from "./support/parentalGate";
 import { expect, FREE_LESSONS, listSentences, test } from "./support/playbackFixtures";
+import { setScreenLocked } from "./support/screenLock";
+import { getButton } from "./support/words";
 
 const [firstLesson] = FREE_LESSONS;
 const [firstSentence, secondSentence] = listSentences(firstLesson);
 const lockedLesson = lessons.find((lesson) => !lesson.isFree);
 
-const tapButton = (page, name) => page.getByRole("button", { name }).tap();
+const tapButton = (page, name) => getButton(page, name).tap();
 const openTab = (page, name) => page.getByRole("tab", { name }).tap();
 const getHeading = (page, name) => page.getByRole("heading", { name });
 
@@ -18,15 +20,6 @@ async function openUnlock(page) {
 async function buyBook(page) {
   await tapButton(page, "Buy for ¥30.00");
   await passParentalGate(page);
-}
-
-/** A browser reports a locked screen as a hidden document. */
-function setScreenLocked(page, isLocked) {
-  return page.evaluate((isHidden) => {
-    const value = isHidden ? "hidden" : "visible";
-    Object.defineProperty(document, "visibilityState", { value, configurable: true });
-    document.dispatchEvent(new Event("visibilitychange"));
-  }, isLocked);
 }
 
 test.use({ timezoneId: "Asia/Shanghai" });

@@ -1,8 +1,9 @@
 import { expect, test } from "./support/fixtures";
+import { setScreenLocked } from "./support/screenLock";
+import { getButton } from "./support/words";
 
 const CHINESE_CHARACTER = /\p{Script=Han}/u;
 
-const getButton = (page, name) => page.getByRole("button", { name });
 const getRows = (page) => page.locator("[aria-current]");
 const getCurrentRow = (page) => page.locator('[aria-current="true"]');
 const getPosition = (page) => page.getByRole("progressbar", { name: /^Sentence/ });
@@ -89,17 +90,12 @@ test("returns to the playing sentence on request", async ({ page }) => {
 });
 
 test("shows the playing sentence on return from the background", async ({ page }) => {
-  const setVisibility = (visibilityState) =>
-    page.evaluate((value) => {
-      Object.defineProperty(document, "visibilityState", { value, configurable: true });
-      document.dispatchEvent(new Event("visibilitychange"));
-    }, visibilityState);
   await openFirstLesson(page);
   await getButton(page, /^Play$/).tap();
-  await setVisibility("hidden");
+  await setScreenLocked(page, true);
   for (let skipCount = 0; skipCount < 12; skipCount++) await getButton(page, "Next sentence").tap();
 
-  await setVisibility("visible");
+  await setScreenLocked(page, false);
 
   await expect(getCurrentRow(page)).toBeInViewport({ ratio: 1 });
 });
