@@ -5,7 +5,7 @@ import { range, sumBy } from "es-toolkit";
 
 import type { StudySession } from "./records";
 
-export const RECENT_DAY_COUNT = 7;
+const RECENT_DAY_COUNT = 7;
 
 /** What a second of study is credited to. */
 export type StudyTarget = { lessonId: string | null; wordId: string | null };

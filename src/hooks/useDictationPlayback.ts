@@ -35,16 +35,16 @@ export function useDictationPlayback(items: DictationItem[], isSuspended: boolea
     // A press can replace `state` before this effect is cleaned up, and then takes precedence.
     const replaceState = (nextState: typeof state) =>
       setState((currentState) => (currentState === state ? nextState : currentState));
-    const advance = () => replaceState(advanceDictation(state, items));
+    const advanceState = () => replaceState(advanceDictation(state, items));
 
     if (!isReading(state)) {
-      const timer = setTimeout(advance, COUNTDOWN_INTERVAL_MS);
+      const timer = setTimeout(advanceState, COUNTDOWN_INTERVAL_MS);
       return () => clearTimeout(timer);
     }
     let isCancelled = false;
     void play(item.spoken.audioKey).then((result) => {
       if (isCancelled) return;
-      if (result === "finished") return advance();
+      if (result === "finished") return advanceState();
       replaceState(pauseDictation(state));
       if (result === "failed") reportFailure();
     });

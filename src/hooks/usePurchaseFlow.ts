@@ -41,7 +41,7 @@ export function usePurchaseFlow() {
     void runAction("buy");
   }
 
-  const restore = () => void runAction("restore");
+  const restorePurchase = () => void runAction("restore");
   const isUnavailable = productResult?.status === "error" && productResult.reason === "unavailable";
   const errorReason = outcome?.status === "error" ? outcome.reason : null;
   // A purchase that was paid for but not saved is restored, never bought again.
@@ -56,9 +56,9 @@ export function usePurchaseFlow() {
     errorReason,
     canRetry: errorReason !== null && isRetryable(errorReason),
     isGateOpen,
-    buy: () => void startBuying(),
-    restore,
-    retry: isRetryRestore ? restore : () => void startBuying(),
+    buyBook: () => void startBuying(),
+    restorePurchase,
+    retryAction: isRetryRestore ? restorePurchase : () => void startBuying(),
     passGate,
     cancelGate: () => setIsGateOpen(false),
   };

@@ -8,8 +8,6 @@ import type { Database, QueryBuilder } from "./database";
 import { upsertLessonProgress } from "./progressRepository";
 import { newWords, testAttempts } from "./schema";
 
-export type AttemptRepository = ReturnType<typeof createAttemptRepository>;
-
 export type AnswerBatch = { kind: AttemptKind; lessonId: string | null; answers: Answer[] };
 
 type Dependencies = { getTime: () => number; createId: () => string };

@@ -5,8 +5,6 @@ import type { Favourite } from "@/src/domain/records";
 import type { Database } from "./database";
 import { favourites } from "./schema";
 
-export type FavouriteRepository = ReturnType<typeof createFavouriteRepository>;
-
 export function createFavouriteRepository(database: Database, getTime: () => number) {
   return {
     listFavourites: (): Promise<Favourite[]> => database.read((db) => db.select().from(favourites)),

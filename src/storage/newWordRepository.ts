@@ -5,8 +5,6 @@ import type { NewWord } from "@/src/domain/records";
 import type { Database } from "./database";
 import { newWords } from "./schema";
 
-export type NewWordRepository = ReturnType<typeof createNewWordRepository>;
-
 export function createNewWordRepository(database: Database, getTime: () => number) {
   return {
     listNewWords: (): Promise<NewWord[]> => database.read((db) => db.select().from(newWords)),

@@ -9,7 +9,7 @@ import { createAudioDouble } from "./playback/audioDouble";
 import { createAudioServerDouble } from "./playback/audioServerDouble";
 import { createMemoryAudioFileStore } from "./playback/memoryAudioFileStore";
 
-export async function createTestDevice(overrides = {}) {
+async function createTestDevice(overrides = {}) {
   const connection = await openMemoryConnection();
   let idCount = 0;
   return {

@@ -1,19 +1,17 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { QueryClientProvider } from "@tanstack/react-query";
 import { render, screen, userEvent, within } from "@testing-library/react-native";
-import { I18nextProvider } from "react-i18next";
 import { Text } from "react-native";
 
 import { SpellingScreen } from "@/src/components/spelling/SpellingScreen";
 import { ToastHost } from "@/src/components/toast/ToastHost";
 import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
 import { WordTestScreen } from "@/src/components/word-test/WordTestScreen";
-import { ServicesContext } from "@/src/hooks/useServices";
 
 import { createTestServices } from "./createTestServices";
 import { openMemoryConnection } from "./memoryStorage";
 import { createSeededRandom } from "./seededRandom";
+import { ServiceProviders } from "./ServiceProviders";
 
 const Stack = createNativeStackNavigator();
 
@@ -59,21 +57,17 @@ export async function renderPractice(routeName, source, services?) {
   services ??= await createPracticeServices();
   const routes = [{ name: "Previous" }, { name: routeName, params: { source } }];
   await render(
-    <I18nextProvider i18n={services.i18n}>
-      <ServicesContext value={services}>
-        <QueryClientProvider client={services.queryClient}>
-          <NavigationContainer initialState={{ routes }}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="Previous" component={PreviousScreen} />
-              <Stack.Screen name="WordTest" component={WordTestScreen} />
-              <Stack.Screen name="Spelling" component={SpellingScreen} />
-              <Stack.Screen name="Unlock" component={UnlockScreen} />
-            </Stack.Navigator>
-            <ToastHost />
-          </NavigationContainer>
-        </QueryClientProvider>
-      </ServicesContext>
-    </I18nextProvider>,
+    <ServiceProviders services={services}>
+      <NavigationContainer initialState={{ routes }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Previous" component={PreviousScreen} />
+          <Stack.Screen name="WordTest" component={WordTestScreen} />
+          <Stack.Screen name="Spelling" component={SpellingScreen} />
+          <Stack.Screen name="Unlock" component={UnlockScreen} />
+        </Stack.Navigator>
+        <ToastHost />
+      </NavigationContainer>
+    </ServiceProviders>,
   );
   await screen.findByRole("button", { name: /^(Close|Back)$/ });
   return { services, user: userEvent.setup() };

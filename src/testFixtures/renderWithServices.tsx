@@ -1,12 +1,9 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { QueryClientProvider } from "@tanstack/react-query";
 import { render, userEvent } from "@testing-library/react-native";
-import { I18nextProvider } from "react-i18next";
-
-import { ServicesContext } from "@/src/hooks/useServices";
 
 import { createTestServices } from "./createTestServices";
+import { ServiceProviders } from "./ServiceProviders";
 
 const ROUTE_NAMES = ["Reader", "WordTest", "Spelling"];
 
@@ -20,20 +17,16 @@ export async function renderWithServices(element, services?) {
 
   function Providers({ children }) {
     return (
-      <I18nextProvider i18n={services.i18n}>
-        <ServicesContext value={services}>
-          <QueryClientProvider client={services.queryClient}>
-            <NavigationContainer ref={navigationRef}>
-              <Stack.Navigator>
-                <Stack.Screen name="Tabs">{() => children}</Stack.Screen>
-                {ROUTE_NAMES.map((name) => (
-                  <Stack.Screen key={name} name={name} component={EmptyScreen} />
-                ))}
-              </Stack.Navigator>
-            </NavigationContainer>
-          </QueryClientProvider>
-        </ServicesContext>
-      </I18nextProvider>
+      <ServiceProviders services={services}>
+        <NavigationContainer ref={navigationRef}>
+          <Stack.Navigator>
+            <Stack.Screen name="Tabs">{() => children}</Stack.Screen>
+            {ROUTE_NAMES.map((name) => (
+              <Stack.Screen key={name} name={name} component={EmptyScreen} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </ServiceProviders>
     );
   }
 

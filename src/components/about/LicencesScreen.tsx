@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { WordListCell } from "@/src/components/word/WordListCell";
+import { CardCell } from "@/src/components/ui/CardCell";
 import { NavigationHeader } from "@/src/components/ui/NavigationHeader";
 import { Screen, screenStyles } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
@@ -34,7 +34,7 @@ export function LicencesScreen() {
         }
         renderItem={({ item: licence, index }) => (
           <View style={screenStyles.column}>
-            <WordListCell isFirst={index === 0} isLast={index === licences.length - 1}>
+            <CardCell isFirst={index === 0} isLast={index === licences.length - 1}>
               <LicenceRow
                 licence={licence}
                 isExpanded={licence.name === expandedName}
@@ -42,7 +42,7 @@ export function LicencesScreen() {
                   setExpandedName(licence.name === expandedName ? null : licence.name)
                 }
               />
-            </WordListCell>
+            </CardCell>
           </View>
         )}
       />

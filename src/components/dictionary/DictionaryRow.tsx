@@ -2,9 +2,9 @@ import Bookmark from "lucide-react-native/icons/bookmark";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { CardCell } from "@/src/components/ui/CardCell";
 import { Icon } from "@/src/components/ui/Icon";
 import { screenStyles } from "@/src/components/ui/Screen";
-import { WordListCell } from "@/src/components/word/WordListCell";
 import { WordRow } from "@/src/components/word/WordRow";
 import { resolveLookup, type WordLookup } from "@/src/domain/wordLookup";
 import { useBook } from "@/src/hooks/useBook";
@@ -24,7 +24,7 @@ export function DictionaryRow({ lookup, isNewWord, isFirst, isLast, onOpen }: Pr
   const { word, sense, form } = resolveLookup(useBook(), lookup);
   return (
     <View style={screenStyles.column}>
-      <WordListCell isFirst={isFirst} isLast={isLast}>
+      <CardCell isFirst={isFirst} isLast={isLast}>
         <WordRow
           word={word}
           sense={sense}
@@ -38,7 +38,7 @@ export function DictionaryRow({ lookup, isNewWord, isFirst, isLast, onOpen }: Pr
             )
           }
         />
-      </WordListCell>
+      </CardCell>
     </View>
   );
 }

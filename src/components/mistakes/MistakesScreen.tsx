@@ -6,13 +6,13 @@ import { ActivityIndicator, ScrollView, StyleSheet, View } from "react-native";
 import { useSourceColors } from "@/src/components/dictation/useSourceAppearance";
 import { PracticeActions } from "@/src/components/practice/PracticeActions";
 import { Button } from "@/src/components/ui/Button";
+import { CardCell } from "@/src/components/ui/CardCell";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { NavigationHeader } from "@/src/components/ui/NavigationHeader";
 import { Screen, screenStyles } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { TaughtWordRow } from "@/src/components/unit-review/TaughtWordRow";
 import { WordPopup } from "@/src/components/word-popup/WordPopup";
-import { WordListCell } from "@/src/components/word/WordListCell";
 import { listTaughtWords } from "@/src/domain/taughtWords";
 import type { WordLookup } from "@/src/domain/wordLookup";
 import { useBook } from "@/src/hooks/useBook";
@@ -78,9 +78,9 @@ function MistakeList({ wordIds }: { wordIds: string[] }) {
         }
         renderItem={({ item, index }) => (
           <View style={screenStyles.column}>
-            <WordListCell isFirst={index === 0} isLast={index === taughtWords.length - 1}>
+            <CardCell isFirst={index === 0} isLast={index === taughtWords.length - 1}>
               <TaughtWordRow {...item} formColor={colors.main} onLookUp={setLookup} />
-            </WordListCell>
+            </CardCell>
           </View>
         )}
       />

@@ -4,10 +4,10 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
+import { CardCell } from "@/src/components/ui/CardCell";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Screen, screenStyles } from "@/src/components/ui/Screen";
 import { WordPopup } from "@/src/components/word-popup/WordPopup";
-import { WordListCell } from "@/src/components/word/WordListCell";
 import { sortNewWords, type NewWordOrder } from "@/src/domain/newWords";
 import type { NewWord } from "@/src/domain/records";
 import type { WordLookup } from "@/src/domain/wordLookup";
@@ -69,13 +69,13 @@ export function NewWordsScreen() {
         }
         renderItem={({ item, index }) => (
           <View style={screenStyles.column}>
-            <WordListCell isFirst={index === 0} isLast={index === sortedRecords.length - 1}>
+            <CardCell isFirst={index === 0} isLast={index === sortedRecords.length - 1}>
               <NewWordRow
                 record={item}
                 isEditing={isEditing}
                 onPress={() => setLookup({ wordId: item.wordId })}
               />
-            </WordListCell>
+            </CardCell>
           </View>
         )}
       />

@@ -5,11 +5,11 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { Touchable } from "@/src/components/ui/Touchable";
-import type { PlayerState } from "@/src/stores/playerStore";
+import { isPlayingOrLoading, type PlayerStatus } from "@/src/stores/playerStore";
 import { radii } from "@/src/theme/metrics";
 
 type Props = {
-  status: PlayerState["status"];
+  status: PlayerStatus;
   size: number;
   color: string;
   backgroundColor?: string;
@@ -18,7 +18,7 @@ type Props = {
 
 export function PlayButton({ status, size, color, backgroundColor, onPress }: Props) {
   const { t } = useTranslation();
-  const isActive = status === "playing" || status === "loading";
+  const isActive = isPlayingOrLoading(status);
 
   return (
     <Touchable

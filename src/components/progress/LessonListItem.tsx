@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { WordListCell } from "@/src/components/word/WordListCell";
+import { CardCell } from "@/src/components/ui/CardCell";
 import { SectionTitle } from "@/src/components/ui/SectionTitle";
 import type { Lesson } from "@/src/domain/content";
 import { useBook } from "@/src/hooks/useBook";
@@ -22,9 +22,9 @@ export function LessonListItem({ lesson, children }: Props) {
       {isFirst && (
         <SectionTitle title={`${t("common.unit", { number: unit.number })} · ${unit.title}`} />
       )}
-      <WordListCell isFirst={isFirst} isLast={isLast}>
+      <CardCell isFirst={isFirst} isLast={isLast}>
         {children}
-      </WordListCell>
+      </CardCell>
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { WordListCell } from "@/src/components/word/WordListCell";
+import { CardCell } from "@/src/components/ui/CardCell";
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { Screen, screenStyles } from "@/src/components/ui/Screen";
 import { ScreenTitle } from "@/src/components/ui/ScreenTitle";
@@ -79,9 +79,9 @@ export function ProgressScreen() {
         renderItem={({ item, index }) => (
           <View style={screenStyles.column}>
             {isNewWord(item) ? (
-              <WordListCell isFirst={index === 0} isLast={index === items.length - 1}>
+              <CardCell isFirst={index === 0} isLast={index === items.length - 1}>
                 <WordProgressRow newWord={item} />
-              </WordListCell>
+              </CardCell>
             ) : (
               <LessonListItem lesson={item}>
                 <LessonProgressRow lesson={item} />

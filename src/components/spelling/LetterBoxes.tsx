@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit";
 import { useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
@@ -72,7 +73,7 @@ function getBoxWidth(parts: SpellingCell[][], rowWidth: number): number {
   const cellCount = parts.flat().length;
   const gapWidth = (cellCount - parts.length) * BOX_GAP + (parts.length - 1) * spacing.md;
   const fittingWidth = Math.floor((rowWidth - gapWidth) / cellCount);
-  return Math.max(MIN_BOX_WIDTH, Math.min(MAX_BOX_WIDTH, fittingWidth));
+  return clamp(fittingWidth, MIN_BOX_WIDTH, MAX_BOX_WIDTH);
 }
 
 const useStyles = createThemedStyles((colors) => ({

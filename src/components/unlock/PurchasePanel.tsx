@@ -27,13 +27,13 @@ export function PurchasePanel() {
         </Text>
       )}
       {flow.canRetry ? (
-        <Button icon={RotateCw} label={t("common.retry")} onPress={flow.retry} />
+        <Button icon={RotateCw} label={t("common.retry")} onPress={flow.retryAction} />
       ) : (
         <Button
           label={price === null ? t("unlock.buy") : t("unlock.buyAtPrice", { price })}
           isBusy={pendingAction === "buy"}
           disabled={pendingAction === "restore"}
-          onPress={flow.buy}
+          onPress={flow.buyBook}
         />
       )}
       <Button
@@ -41,7 +41,7 @@ export function PurchasePanel() {
         label={t("unlock.restore")}
         isBusy={pendingAction === "restore"}
         disabled={pendingAction === "buy"}
-        onPress={flow.restore}
+        onPress={flow.restorePurchase}
       />
       <ParentalGate isOpen={flow.isGateOpen} onPass={flow.passGate} onCancel={flow.cancelGate} />
     </View>

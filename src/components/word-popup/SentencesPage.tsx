@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { partition } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,6 +9,7 @@ import type { Sentence } from "@/src/domain/content";
 import { isLessonLocked } from "@/src/domain/lessonAccess";
 import { useBook } from "@/src/hooks/useBook";
 import { useDictionary } from "@/src/hooks/useDictionary";
+import { useOpenLesson } from "@/src/hooks/useOpenLesson";
 import { useLessonPlayer } from "@/src/hooks/usePlayer";
 import { useSetting } from "@/src/hooks/useSettings";
 
@@ -23,7 +23,7 @@ type Props = { wordId: string; onClose: () => void };
 /** The book's sentences that use a word. Those that can be opened come first. */
 export function SentencesPage({ wordId, onClose }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openLesson = useOpenLesson();
   const book = useBook();
   const lessonPlayer = useLessonPlayer();
   const isUnlocked = useSetting("unlocked");
@@ -39,7 +39,7 @@ export function SentencesPage({ wordId, onClose }: Props) {
     // Otherwise closing would resume the lesson, which scrolls away from this sentence.
     lessonPlayer.pause();
     onClose();
-    navigation.navigate("Reader", { lessonId, sentenceId: id });
+    openLesson(book.getLesson(lessonId), id);
   }
 
   return (

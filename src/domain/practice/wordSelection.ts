@@ -4,7 +4,7 @@ import { indexGroupsBy } from "../collections";
 import type { NewWord } from "../records";
 import { pickWeighted, shuffle, type RandomSource } from "./random";
 
-export const SESSION_LENGTH = 10;
+const SESSION_LENGTH = 10;
 const NEW_WORD_PROBABILITY = 0.7;
 /** With this many new words, a session has at least `MIN_NEW_WORD_ITEM_COUNT` items on them. */
 const MIN_NEW_WORD_COUNT_FOR_FLOOR = 3;

@@ -31,7 +31,7 @@ export async function openLessonAudioCache(dependencies: Dependencies) {
   const { directory, settingsStore, computeSha256 } = dependencies;
   const cachedAudioByLessonId = await indexFiles(dependencies);
 
-  async function remove(lessonId: string): Promise<void> {
+  async function deleteAudio(lessonId: string): Promise<void> {
     const audio = cachedAudioByLessonId.get(lessonId);
     if (!audio) return;
     await directory.deleteFile(audio.fileName);
@@ -43,7 +43,7 @@ export async function openLessonAudioCache(dependencies: Dependencies) {
   return {
     find: (lessonId: string) => cachedAudioByLessonId.get(lessonId),
 
-    remove,
+    deleteAudio,
 
     /** Null when the file has been deleted or no longer matches its digest. */
     async read({ fileName }: CachedAudio): Promise<Uint8Array | null> {

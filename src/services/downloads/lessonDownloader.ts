@@ -97,7 +97,7 @@ export function createLessonDownloader(dependencies: Dependencies) {
 
   async function removeAudio(lessonId: string): Promise<void> {
     try {
-      await cache.remove(lessonId);
+      await cache.deleteAudio(lessonId);
     } finally {
       publishState(lessonId);
     }

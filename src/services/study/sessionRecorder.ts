@@ -21,7 +21,7 @@ type OpenSession = TimeRange & { id: string; lessonId: string | null };
 
 export type SessionRecorder = ReturnType<typeof createSessionRecorder>;
 
-/** Groups studied time into sessions of one lesson on one day, and buffers it until `save`. */
+/** Groups studied time into sessions of one lesson on one day, and buffers it until `saveIncrements`. */
 export function createSessionRecorder(dependencies: Dependencies) {
   const { studyRepository, createId, reportSaveError } = dependencies;
   let session: OpenSession | null = null;
@@ -65,7 +65,7 @@ export function createSessionRecorder(dependencies: Dependencies) {
   }
 
   /** Time that fails to save is kept for the next call. A run of failures is reported once. */
-  async function save(): Promise<void> {
+  async function saveIncrements(): Promise<void> {
     const increments = unsavedIncrements;
     if (increments.length === 0) return;
     unsavedIncrements = [];
@@ -83,7 +83,7 @@ export function createSessionRecorder(dependencies: Dependencies) {
     addRange(kind: StudyKind, range: TimeRange): void {
       for (const dayRange of splitAtMidnight(range)) addWithinDay(kind, dayRange);
     },
-    save,
+    saveIncrements,
     /** Also discards the unsaved time, which would otherwise reappear after the reset. */
     async resetProgress(): Promise<void> {
       await studyRepository.deleteProgress();

@@ -17,8 +17,6 @@ type Dependencies = {
   getMonotonicTime: () => number;
 };
 
-export type StudyTimer = ReturnType<typeof createStudyTimer>;
-
 /**
  * Each event credits the time since the previous one, according to the state between the two.
  * Durations come from the monotonic clock; the wall clock only decides which day they belong to.
@@ -54,7 +52,7 @@ export function createStudyTimer({ recorder, getTime, getMonotonicTime }: Depend
 
   function saveTime(): void {
     lastSaveTime = lastEventTime;
-    void recorder.save();
+    void recorder.saveIncrements();
   }
 
   function recordInteraction(): void {

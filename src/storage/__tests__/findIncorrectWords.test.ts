@@ -4,8 +4,8 @@ import { createAttemptRepository } from "../attemptRepository";
 
 const BOOK_WORD_IDS = ["go", "library", "o'clock"];
 
-const right = (wordId) => ({ wordId, isCorrect: true });
-const wrong = (wordId) => ({ wordId, isCorrect: false });
+const buildCorrectAnswer = (wordId) => ({ wordId, isCorrect: true });
+const buildWrongAnswer = (wordId) => ({ wordId, isCorrect: false });
 
 /** Each batch is saved later than the one before it. */
 async function findAfterBatches(batches) {
@@ -22,13 +22,33 @@ async function findAfterBatches(batches) {
 
 test.each([
   ["finds nothing without attempts", [], []],
-  ["finds a word that was right and then wrong", [[right("go")], [wrong("go")]], ["go"]],
-  ["omits a word that was wrong and then right", [[wrong("go")], [right("go")]], []],
-  ["lists a word once", [[wrong("go")], [wrong("go"), wrong("go")]], ["go"]],
-  ["finds a word that was wrong once in a batch", [[wrong("go"), right("go")]], ["go"]],
-  ["lists the most recent first", [[wrong("go")], [wrong("library")]], ["library", "go"]],
-  ["omits a word that is not in the book", [[wrong("dodo")]], []],
-  ["finds a word with an apostrophe", [[wrong("o'clock")]], ["o'clock"]],
+  [
+    "finds a word that was right and then wrong",
+    [[buildCorrectAnswer("go")], [buildWrongAnswer("go")]],
+    ["go"],
+  ],
+  [
+    "omits a word that was wrong and then right",
+    [[buildWrongAnswer("go")], [buildCorrectAnswer("go")]],
+    [],
+  ],
+  [
+    "lists a word once",
+    [[buildWrongAnswer("go")], [buildWrongAnswer("go"), buildWrongAnswer("go")]],
+    ["go"],
+  ],
+  [
+    "finds a word that was wrong once in a batch",
+    [[buildWrongAnswer("go"), buildCorrectAnswer("go")]],
+    ["go"],
+  ],
+  [
+    "lists the most recent first",
+    [[buildWrongAnswer("go")], [buildWrongAnswer("library")]],
+    ["library", "go"],
+  ],
+  ["omits a word that is not in the book", [[buildWrongAnswer("dodo")]], []],
+  ["finds a word with an apostrophe", [[buildWrongAnswer("o'clock")]], ["o'clock"]],
 ])("%s", async (_title, batches, expectedWordIds) => {
   expect(await findAfterBatches(batches)).toEqual(expectedWordIds);
 });

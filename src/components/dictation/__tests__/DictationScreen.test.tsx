@@ -13,7 +13,7 @@ const ALL_TIME = { startedAt: 0, endedAt: Number.MAX_SAFE_INTEGER };
 const findButton = (name) => screen.findByRole("button", { name });
 const getHeading = (name) => screen.getByRole("heading", { name });
 
-const press = async (name, role = "button") =>
+const pressControl = async (name, role = "button") =>
   userEvent
     .setup({ advanceTimers: jest.advanceTimersByTime })
     .press(await screen.findByRole(role, { name }));
@@ -28,8 +28,8 @@ function renderScreen(services) {
 /** Toasts, going back and opening Unlock need the whole app. */
 async function renderInApp(services) {
   await renderApp(services);
-  await press("New Words", "tab");
-  await press("Dictation");
+  await pressControl("New Words", "tab");
+  await pressControl("Dictation");
 }
 
 /** The constant random source keeps the words in alphabetical order. */
@@ -45,7 +45,7 @@ async function openSetup(newWordIds = [], render = renderScreen) {
 async function startDictation({ newWordIds = ["dinosaur", "library"], render } = {}) {
   const context = await openSetup(newWordIds, render);
   const play = jest.spyOn(context.services.wordPlayer, "play");
-  await press(/^Start New Words/);
+  await pressControl(/^Start New Words/);
 
   async function advanceTime(durationMs) {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS) {
@@ -60,9 +60,9 @@ async function startDictation({ newWordIds = ["dinosaur", "library"], render } =
 
 async function openAnswerSheet(options) {
   const context = await startDictation(options);
-  await press("Next word");
-  await press("Next word");
-  await press("Check answers");
+  await pressControl("Next word");
+  await pressControl("Next word");
+  await pressControl("Check answers");
   return {
     ...context,
     listAttempts: () => context.services.studyRepository.listAttempts(ALL_TIME),
@@ -79,7 +79,7 @@ describe("choosing the words", () => {
   test("opens Unlock from a locked unit", async () => {
     await openSetup([], renderInApp);
 
-    await press(/^Unit 2,.*Locked$/);
+    await pressControl(/^Unit 2,.*Locked$/);
 
     expect(await screen.findByRole("heading", { name: "Unlock the whole book" })).toBeOnTheScreen();
   });
@@ -97,7 +97,7 @@ describe("reading", () => {
   test("names the word in no text and no label", async () => {
     await startDictation();
 
-    await press("Hint", "switch");
+    await pressControl("Hint", "switch");
 
     expect(screen.queryByText(/dinosaur/i)).toBeNull();
     expect(screen.queryByLabelText(/dinosaur/i)).toBeNull();
@@ -107,7 +107,7 @@ describe("reading", () => {
     await startDictation();
     expect(screen.queryByText("恐龙")).toBeNull();
 
-    await press("Hint", "switch");
+    await pressControl("Hint", "switch");
 
     expect(screen.getByText("恐龙")).toBeOnTheScreen();
   });
@@ -121,7 +121,7 @@ describe("reading", () => {
   test("reads nothing while paused", async () => {
     const { advanceTime, listPlayedKeys } = await startDictation();
 
-    await press("Pause");
+    await pressControl("Pause");
     await advanceTime(5000);
 
     expect(listPlayedKeys()).toEqual(["word_dinosaur"]);
@@ -135,7 +135,7 @@ describe("reading", () => {
   ])("after %j reads %s", async (buttonNames, expectedAudioKey) => {
     const { listPlayedKeys } = await startDictation();
 
-    for (const name of buttonNames) await press(name);
+    for (const name of buttonNames) await pressControl(name);
 
     expect(listPlayedKeys().slice(1).at(-1)).toBe(expectedAudioKey);
   });
@@ -166,7 +166,7 @@ describe("reading", () => {
     const getStatus = () => services.playerStore.getState().status;
     await act(() => services.lessonPlayer.playSentence("library-saturday-02"));
     await waitFor(() => expect(getStatus()).toBe("playing"));
-    await press(/^Start New Words/);
+    await pressControl(/^Start New Words/);
 
     await act(async () => audio.pressPlayPause());
     await act(async () => audio.advanceTime(STEP_MS));
@@ -188,7 +188,7 @@ describe("reading", () => {
     const { audio } = await startDictation();
     expect(audio.isKeptAwake()).toBe(true);
 
-    await press("Pause");
+    await pressControl("Pause");
 
     expect(audio.isKeptAwake()).toBe(false);
   });
@@ -196,7 +196,7 @@ describe("reading", () => {
   test("waits while it asks whether to leave", async () => {
     const { advanceTime, listPlayedKeys } = await startDictation({ render: renderInApp });
 
-    await press("Close");
+    await pressControl("Close");
     await advanceTime(5000);
 
     expect(getHeading("Leave the dictation?")).toBeOnTheScreen();
@@ -216,8 +216,8 @@ describe("marking", () => {
   test("saves the marks as spelling attempts", async () => {
     const { listAttempts } = await openAnswerSheet();
 
-    await press(/library/, "checkbox");
-    await press("Save");
+    await pressControl(/library/, "checkbox");
+    await pressControl("Save");
     await findButton("Done");
 
     expect(await listAttempts()).toMatchObject([
@@ -240,12 +240,12 @@ describe("marking", () => {
   test("keeps the marks after a failed save", async () => {
     const { recordAnswers, listAttempts } = await openAnswerSheet({ render: renderInApp });
     jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-    await press(/library/, "checkbox");
+    await pressControl(/library/, "checkbox");
     recordAnswers.mockRejectedValueOnce(new Error("disk full"));
-    await press("Save");
+    await pressControl("Save");
     await screen.findByText(/^That wasn't saved/);
 
-    await press("Save");
+    await pressControl("Save");
     await findButton("Done");
 
     expect(await listAttempts()).toMatchObject([{ correct: true }, { correct: false }]);
@@ -254,14 +254,14 @@ describe("marking", () => {
   test("asks before unsaved marks are lost", async () => {
     await openAnswerSheet({ render: renderInApp });
 
-    await press("Back");
+    await pressControl("Back");
 
     expect(getHeading("Leave the dictation?")).toBeOnTheScreen();
   });
 
   test("counts the summary as study time", async () => {
     const { services, advanceTime } = await openAnswerSheet();
-    await press("Save");
+    await pressControl("Save");
     await findButton("Done");
     const secondsBefore = await services.studyRepository.getTotalSeconds();
 
@@ -272,11 +272,11 @@ describe("marking", () => {
 
   test("dictates the missed words again from the summary", async () => {
     const { listPlayedKeys } = await openAnswerSheet();
-    await press(/library/, "checkbox");
-    await press("Save");
+    await pressControl(/library/, "checkbox");
+    await pressControl("Save");
     const playedCount = listPlayedKeys().length;
 
-    await press("Retry 1 word");
+    await pressControl("Retry 1 word");
 
     expect(listPlayedKeys().slice(playedCount)).toEqual(["word_library"]);
   });

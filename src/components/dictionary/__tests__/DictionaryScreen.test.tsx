@@ -7,8 +7,8 @@ import { renderApp } from "@/src/testFixtures/renderApp";
 async function openDictionary() {
   const { user, services } = await renderApp();
   await user.press(screen.getByRole("tab", { name: "Dictionary" }));
-  const search = (query) => user.paste(screen.getByLabelText("Search the dictionary"), query);
-  return { user, services, search };
+  const enterQuery = (query) => user.paste(screen.getByLabelText("Search the dictionary"), query);
+  return { user, services, enterQuery };
 }
 
 test("browses from A when the search box is empty", async () => {
@@ -26,16 +26,16 @@ test("browses a unit's key words", async () => {
 });
 
 test("finds a word that only locked lessons use", async () => {
-  const { search } = await openDictionary();
+  const { enterQuery } = await openDictionary();
 
-  await search("chee");
+  await enterQuery("chee");
 
   expect(await screen.findByRole("button", { name: /^cheetah/ })).toBeOnTheScreen();
 });
 
 test("opens a result at the form that matched", async () => {
-  const { user, search } = await openDictionary();
-  await search("went");
+  const { user, enterQuery } = await openDictionary();
+  await enterQuery("went");
 
   await user.press(await screen.findByRole("button", { name: /^go \/.*past tense went$/ }));
 
@@ -43,16 +43,16 @@ test("opens a result at the form that matched", async () => {
 });
 
 test.each(["%", "("])("shows the no-match message for %s", async (query) => {
-  const { search } = await openDictionary();
+  const { enterQuery } = await openDictionary();
 
-  await search(query);
+  await enterQuery(query);
 
   expect(await screen.findByText("Not in this book's word list.")).toBeOnTheScreen();
 });
 
 test("returns to browsing when the search is cleared", async () => {
-  const { user, search } = await openDictionary();
-  await search("lib");
+  const { user, enterQuery } = await openDictionary();
+  await enterQuery("lib");
 
   await user.press(screen.getByRole("button", { name: "Clear the search" }));
 

@@ -116,7 +116,7 @@ describe("when saving fails", () => {
   test("saves the time at the next attempt", async () => {
     const { recorder, getSavedSeconds } = await readWithFailingWrites();
 
-    await recorder.save();
+    await recorder.saveIncrements();
 
     expect(await getSavedSeconds()).toBe(60);
   });
@@ -131,7 +131,7 @@ describe("when saving fails", () => {
     const { recorder, getSavedSeconds } = await readWithFailingWrites();
 
     await recorder.resetProgress();
-    await recorder.save();
+    await recorder.saveIncrements();
 
     expect(await getSavedSeconds()).toBe(0);
   });

@@ -7,7 +7,7 @@ import { radii } from "@/src/theme/metrics";
 type Props = { isFirst: boolean; isLast: boolean; children: ReactNode };
 
 /** Makes consecutive cells of a virtualised list look like one card with dividers. */
-export function WordListCell({ isFirst, isLast, children }: Props) {
+export function CardCell({ isFirst, isLast, children }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.cell, isFirst ? styles.first : styles.divided, isLast && styles.last]}>
