@@ -4,6 +4,8 @@ export type Layout = {
   /** A small phone, where secondary decoration gives way to content. */
   isCompact: boolean;
   isTablet: boolean;
+  /** Height is scarce and width is not. */
+  isLandscapePhone: boolean;
   /** There is room for a side panel. */
   isWide: boolean;
 };
@@ -11,5 +13,10 @@ export type Layout = {
 export function useLayout(): Layout {
   const { width, height } = useWindowDimensions();
   const isTablet = Math.min(width, height) >= 600;
-  return { isCompact: width < 360 || height < 640, isTablet, isWide: isTablet && width >= 960 };
+  return {
+    isCompact: width < 360 || height < 640,
+    isTablet,
+    isLandscapePhone: !isTablet && width > height,
+    isWide: isTablet && width >= 960,
+  };
 }

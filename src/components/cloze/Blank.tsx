@@ -52,6 +52,7 @@ export function Blank({
     <Touchable
       aria-label={`${t(`cloze.${status}Blank`, { number, choice, answer })}. ${maskedSentence}`}
       aria-current={isSelected}
+      accessibilityState={{ selected: isSelected }}
       hitSlop={spacing.sm}
       onPress={onPress}
       style={[

@@ -39,7 +39,7 @@ export function ClozeOptions({
   const { colors } = useTheme();
   const styles = useStyles();
   const unitColors = useUnitColors(lesson.unit);
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscapePhone } = useLayout();
   const { playSentenceOnce } = useLessonPlayer();
   const isPlaying = useLessonStatus(lesson.id) === "playing";
   const playerButtonColors = { background: unitColors.playerTrack, foreground: colors.onPlayer };
@@ -60,6 +60,7 @@ export function ClozeOptions({
             style={[
               styles.option,
               !isCompact && styles.largeOption,
+              isLandscapePhone && styles.singleRowOption,
               option === choice && styles.chosenOption,
             ]}
           >
@@ -103,6 +104,7 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   largeOption: { minHeight: 56 },
+  singleRowOption: { flexBasis: "20%" },
   chosenOption: { borderColor: colors.brand, backgroundColor: colors.brandSoft },
   text: { textAlign: "center" },
   largeText: { fontSize: 20, lineHeight: 27 },

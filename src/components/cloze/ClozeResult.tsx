@@ -1,6 +1,5 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Oriole } from "@/src/components/art/Oriole";
 import { ButtonRow } from "@/src/components/practice/ButtonRow";
@@ -10,6 +9,7 @@ import { Text } from "@/src/components/ui/Text";
 import type { Lesson } from "@/src/domain/content";
 import { computeScore, countCorrectAnswers, type Answer } from "@/src/domain/practice/answers";
 import { getGrade } from "@/src/domain/practice/grade";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLessonProgress } from "@/src/hooks/useLessonProgress";
 import { spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
@@ -33,7 +33,7 @@ export function ClozeResult({ lesson, answers, onRestart, onExit }: Props) {
     correctCount: countCorrectAnswers(answers),
     total: answers.length,
   });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(countLabel), [countLabel]);
+  useAnnouncement(countLabel);
 
   return (
     <PracticeFooter backgroundColor={unitColors.soft}>

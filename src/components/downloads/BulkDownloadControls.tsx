@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/src/components/ui/Button";
+import { ErrorText } from "@/src/components/ui/ErrorText";
 import { Icon } from "@/src/components/ui/Icon";
 import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { Text } from "@/src/components/ui/Text";
@@ -45,13 +46,13 @@ export function BulkDownloadControls() {
     const size = prettyBytes(missingByteLength);
     return <Button label={t("downloads.downloadAll", { size })} onPress={startDownload} />;
   }
+  const errorMessage =
+    bulkDownload.status === "offline"
+      ? t("downloads.offline")
+      : t("downloads.failed", { count: bulkDownload.failedCount });
   return (
     <>
-      <Text role="alert" variant="label" color={colors.wrong}>
-        {bulkDownload.status === "offline"
-          ? t("downloads.offline")
-          : t("downloads.failed", { count: bulkDownload.failedCount })}
-      </Text>
+      <ErrorText variant="label" message={errorMessage} />
       <Button icon={RotateCw} label={t("common.retry")} onPress={startDownload} />
     </>
   );

@@ -49,9 +49,11 @@ function Link({ icon, title, count = 0, onPress }: LinkProps) {
     >
       <Icon icon={icon} size={20} />
       <View style={styles.texts}>
-        <Text variant="label">{title}</Text>
+        <Text variant="label" maxFontSizeMultiplier={1.1}>
+          {title}
+        </Text>
         {count > 0 && (
-          <Text variant="label" color={colors.wrong}>
+          <Text variant="label" color={colors.wrong} maxFontSizeMultiplier={1.1}>
             {count}
           </Text>
         )}

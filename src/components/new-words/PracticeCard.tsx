@@ -6,6 +6,7 @@ import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import type { UnitColors } from "@/src/theme/colors";
 import { radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
 
 type Props = {
@@ -27,6 +28,7 @@ export function PracticeCard({ icon, title, description, colors, onPress }: Prop
       <Icon icon={icon} size={isCompact ? 22 : 28} color={colors.strong} />
       <Text
         variant="heading"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
         color={colors.strong}
         style={isCompact ? styles.compactTitle : styles.title}
       >

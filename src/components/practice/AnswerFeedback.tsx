@@ -1,6 +1,5 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 
 import { Oriole } from "@/src/components/art/Oriole";
@@ -10,6 +9,7 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import { ExampleText } from "@/src/components/word/ExampleText";
 import { SpeakerIcon } from "@/src/components/word/SpeakerIcon";
 import type { Word } from "@/src/domain/content";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useWordPlayer } from "@/src/hooks/usePlayer";
 import { MOTION_DURATION_MS, spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
@@ -35,7 +35,7 @@ export function AnswerFeedback({ word, correctText, isCorrect, isLastItem, onNex
   const announcement = isCorrect
     ? t("practice.rightTitle")
     : t("practice.rightAnswerIs", { answer: correctText });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(announcement);
 
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>

@@ -19,5 +19,10 @@ export function CardHeader({ title, seconds }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", justifyContent: "space-between", gap: spacing.md },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
 });

@@ -1,10 +1,10 @@
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
 import type { Word } from "@/src/domain/content";
 import { extractLetters, MAX_SPELLING_ATTEMPT_COUNT } from "@/src/domain/practice/spelling";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { spacing } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/useTheme";
 
@@ -23,9 +23,7 @@ export function SpellingStatus({ word, wrongInputs, isKeyboardChinese }: Props) 
   }
 
   const errorMessage = findErrorMessage();
-  useEffect(() => {
-    if (errorMessage) AccessibilityInfo.announceForAccessibility(errorMessage);
-  }, [errorMessage]);
+  useAnnouncement(errorMessage);
 
   return (
     <Text

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, ScrollView, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { radii, spacing } from "@/src/theme/metrics";
@@ -19,6 +20,7 @@ type Props = {
 export function Dialog({ isOpen, title, message, onClose, children }: Props) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -32,7 +34,7 @@ export function Dialog({ isOpen, title, message, onClose, children }: Props) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim} onAccessibilityEscape={onClose}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-          <View style={styles.dialog}>
+          <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
             <Text role="heading" variant="title">
               {title}
             </Text>

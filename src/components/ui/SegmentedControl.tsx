@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
 import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
+import { useLayout } from "@/src/theme/useLayout";
 
 import { Highlight } from "./Highlight";
 import { Text } from "./Text";
@@ -29,6 +30,7 @@ export function SegmentedControl<Value extends string | number>({
   isFullWidth,
 }: Props<Value>) {
   const styles = useStyles();
+  const { isCompact } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.group, !isFullWidth && styles.snug]}>
       <View style={styles.track} />
@@ -42,7 +44,13 @@ export function SegmentedControl<Value extends string | number>({
             onPress={() => onChange(value)}
             style={[styles.target, isFullWidth && styles.growingTarget]}
           >
-            <Highlight style={[styles.segment, isSelected && styles.selectedSegment]}>
+            <Highlight
+              style={[
+                styles.segment,
+                isCompact && styles.compactSegment,
+                isSelected && styles.selectedSegment,
+              ]}
+            >
               <Text
                 variant="label"
                 maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
@@ -81,5 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
   },
+  compactSegment: { paddingHorizontal: spacing.sm },
   selectedSegment: { backgroundColor: colors.raised },
 }));

@@ -1,12 +1,12 @@
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Info from "lucide-react-native/icons/info";
 import WifiOff from "lucide-react-native/icons/wifi-off";
-import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import type { PurchaseErrorReason } from "@/src/services/billing/createPurchaseServices";
 import { radii, spacing } from "@/src/theme/metrics";
 import { useTheme } from "@/src/theme/useTheme";
@@ -28,7 +28,7 @@ export function PurchaseError({ reason }: Props) {
   const isInformation = ICONS[reason] === Info;
   const backgroundColor = isInformation ? colors.brandSoft : colors.wrongSoft;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <View accessible role="alert" style={[styles.container, { backgroundColor }]}>

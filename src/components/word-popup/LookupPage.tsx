@@ -25,7 +25,9 @@ export function LookupPage({ history, onClose }: Props) {
           style={styles.back}
         >
           <Icon icon={ChevronLeft} />
-          <Text variant="heading">{previousEntry.word.text}</Text>
+          <Text variant="heading" style={styles.backLabel}>
+            {previousEntry.word.text}
+          </Text>
         </Touchable>
       )}
       {pageKind === "entry" ? (
@@ -47,4 +49,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xxs,
   },
+  backLabel: { flexShrink: 1 },
 });

@@ -3,8 +3,7 @@ import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/src/components/ui/Button";
-import { Text } from "@/src/components/ui/Text";
-import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { ErrorText } from "@/src/components/ui/ErrorText";
 import { useNewWordToggle } from "@/src/hooks/useNewWords";
 import { useTheme } from "@/src/theme/useTheme";
 
@@ -15,15 +14,10 @@ export function NewWordToggle({ wordId }: Props) {
   const { colors } = useTheme();
   const { isNewWord, toggleNewWord, hasFailed } = useNewWordToggle(wordId);
   const removeColors = { background: colors.brandSoft, foreground: colors.brandStrong };
-  useAnnouncement(hasFailed ? t("common.saveFailed") : undefined);
   return (
     <>
       {/* The sheet covers the toast that reports a failed save. */}
-      {hasFailed && (
-        <Text role="alert" variant="caption" color={colors.wrong}>
-          {t("common.saveFailed")}
-        </Text>
-      )}
+      {hasFailed && <ErrorText variant="caption" message={t("common.saveFailed")} />}
       <Button
         label={t(isNewWord ? "wordPopup.remove" : "wordPopup.add")}
         icon={isNewWord ? BookmarkMinus : BookmarkPlus}
