@@ -1,35 +1,5 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { getNetworkStateAsync } from "expo-network";
-import { Platform } from "react-native";
-
 import { getBundledBookSource } from "@/src/data/bundledBook";
-import { registerApp } from "@/src/registerApp";
-import { createDeviceAudioFileStore } from "@/src/services/downloads/deviceAudioFileStore";
 
-import { getAdBanner } from "./ads/getAdBanner";
-import { createFakeBilling } from "./billing/fakeBilling";
-import { getFakeBillingOptions } from "./billing/fakeBillingOptions";
-import { createBrowserAudioFileStore } from "./browser/browserAudioFileStore";
-import { keepHiddenScreenLayout } from "./browser/keepHiddenScreenLayout";
-import { loadBrowserFonts } from "./browser/loadBrowserFonts";
-import { preventClickThrough } from "./browser/preventClickThrough";
-import { getApiUrl } from "./getApiUrl";
+import { registerDevelopmentApp } from "./registerDevelopmentApp";
 
-const isBrowser = Platform.OS === "web";
-if (isBrowser) {
-  keepHiddenScreenLayout();
-  loadBrowserFonts();
-  preventClickThrough();
-}
-
-registerApp({
-  apiUrl: getApiUrl(),
-  audioFileStore: isBrowser ? createBrowserAudioFileStore() : createDeviceAudioFileStore(),
-  bookSource: getBundledBookSource(),
-  billing: createFakeBilling({
-    options: getFakeBillingOptions(),
-    storage: AsyncStorage,
-    getNetworkState: getNetworkStateAsync,
-  }),
-  AdBanner: getAdBanner(),
-});
+registerDevelopmentApp(getBundledBookSource());

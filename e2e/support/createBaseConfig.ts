@@ -5,6 +5,26 @@ import which from "which";
 const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
 
+export const API_SERVER = {
+  name: "API",
+  command: "npm run --silent start:temporary --prefix server -- content/audio",
+  cwd: ROOT_DIRECTORY,
+  env: { LOG_LEVEL: "warn" },
+  wait: { stdout: /API server: (?<oriole_api_url>\S+)\n/ },
+  // The server drops its database on SIGTERM. The default SIGKILL would leave it behind.
+  gracefulShutdown: { signal: "SIGTERM", timeout: 30_000 },
+} as const;
+
+export function createAppServer(script: string, variableName: string) {
+  return {
+    name: "App",
+    command: `npx tsx ${script}`,
+    cwd: ROOT_DIRECTORY,
+    wait: { stdout: new RegExp(`Web export: (?<${variableName}>\\S+)\n`) },
+    timeout: 600_000,
+  };
+}
+
 /**
  * The browser and the two servers that the test, screenshot and benchmark configs share.
  * Each server takes a free port. Playwright copies the named groups of `wait` into the
@@ -23,24 +43,7 @@ export function createBaseConfig(): PlaywrightTestConfig {
         args: ["--autoplay-policy=no-user-gesture-required"],
       },
     },
-    webServer: [
-      {
-        name: "API",
-        command: "npm run --silent start:temporary --prefix server -- content/audio",
-        cwd: ROOT_DIRECTORY,
-        env: { LOG_LEVEL: "warn" },
-        wait: { stdout: /API server: (?<oriole_api_url>\S+)\n/ },
-        // The server drops its database on SIGTERM. The default SIGKILL would leave it behind.
-        gracefulShutdown: { signal: "SIGTERM", timeout: 30_000 },
-      },
-      {
-        name: "App",
-        command: "npx tsx dev/scripts/serveWebExport.ts",
-        cwd: ROOT_DIRECTORY,
-        wait: { stdout: /Web export: (?<oriole_app_url>\S+)\n/ },
-        timeout: 600_000,
-      },
-    ],
+    webServer: [API_SERVER, createAppServer("dev/scripts/serveWebExport.ts", "oriole_app_url")],
   };
 }
 

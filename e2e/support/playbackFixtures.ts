@@ -23,7 +23,11 @@ function createReader(page: Page, audio: AudioProbe) {
     while (!(await locator.isVisible())) await page.mouse.wheel(0, 300);
   }
 
+  const expectAudible = (sentence: Sentence) =>
+    expect.poll(audio.listAudibleDurationsMs).toEqual([sentence.endMs - sentence.startMs]);
+
   return {
+    expectAudible,
     getButton,
     getRow,
     scrollTo,
@@ -46,7 +50,7 @@ function createReader(page: Page, audio: AudioProbe) {
     /** The sentence is highlighted, and its clip is the only audio that is running. */
     async expectPlaying(sentence: Sentence) {
       await expect(getRow(sentence)).toHaveAttribute("aria-current", "true");
-      await expect.poll(audio.listAudibleDurationsMs).toEqual([sentence.endMs - sentence.startMs]);
+      await expectAudible(sentence);
     },
 
     expectSilence: () => expect.poll(audio.listAudibleDurationsMs).toEqual([]),

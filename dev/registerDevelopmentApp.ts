@@ -1,0 +1,37 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getNetworkStateAsync } from "expo-network";
+import { Platform } from "react-native";
+
+import type { BookSource } from "@/src/domain/book";
+import { registerApp } from "@/src/registerApp";
+import { createDeviceAudioFileStore } from "@/src/services/downloads/deviceAudioFileStore";
+
+import { getAdBanner } from "./ads/getAdBanner";
+import { createFakeBilling } from "./billing/fakeBilling";
+import { getFakeBillingOptions } from "./billing/fakeBillingOptions";
+import { createBrowserAudioFileStore } from "./browser/browserAudioFileStore";
+import { keepHiddenScreenLayout } from "./browser/keepHiddenScreenLayout";
+import { loadBrowserFonts } from "./browser/loadBrowserFonts";
+import { preventClickThrough } from "./browser/preventClickThrough";
+import { getApiUrl } from "./getApiUrl";
+
+export function registerDevelopmentApp(bookSource: BookSource): void {
+  const isBrowser = Platform.OS === "web";
+  if (isBrowser) {
+    keepHiddenScreenLayout();
+    loadBrowserFonts();
+    preventClickThrough();
+  }
+
+  registerApp({
+    apiUrl: getApiUrl(),
+    audioFileStore: isBrowser ? createBrowserAudioFileStore() : createDeviceAudioFileStore(),
+    bookSource,
+    billing: createFakeBilling({
+      options: getFakeBillingOptions(),
+      storage: AsyncStorage,
+      getNetworkState: getNetworkStateAsync,
+    }),
+    AdBanner: getAdBanner(),
+  });
+}
