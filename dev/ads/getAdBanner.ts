@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { EmptyAdBanner } from "@/src/components/ads/EmptyAdBanner";
 import type { AppDependencies } from "@/src/dependencies";
@@ -6,10 +6,11 @@ import type { AppDependencies } from "@/src/dependencies";
 import { getQueryParameter } from "../getQueryParameter";
 import { FakeAdBanner } from "./FakeAdBanner";
 
-const bannerNameSchema = z._default(z.enum(["box", "none"]), "box");
+const bannerNameSchema = v.optional(v.picklist(["box", "none"]), "box");
 
 export function getAdBanner(): AppDependencies["AdBanner"] {
-  const bannerName = bannerNameSchema.parse(
+  const bannerName = v.parse(
+    bannerNameSchema,
     getQueryParameter("adBanner") ?? process.env.EXPO_PUBLIC_AD_BANNER,
   );
   return bannerName === "box" ? FakeAdBanner : EmptyAdBanner;

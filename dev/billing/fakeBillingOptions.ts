@@ -1,8 +1,8 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { getQueryParameter } from "../getQueryParameter";
 
-const resultNameSchema = z.enum([
+const resultNameSchema = v.picklist([
   "success",
   "cancelled",
   "error",
@@ -11,19 +11,19 @@ const resultNameSchema = z.enum([
   "nothingToRestore",
 ]);
 
-const optionsSchema = z.object({
-  product: z._default(resultNameSchema, "success"),
-  buy: z._default(resultNameSchema, "success"),
+const optionsSchema = v.object({
+  product: v.optional(resultNameSchema, "success"),
+  buy: v.optional(resultNameSchema, "success"),
   /** Without a value, a restore succeeds exactly when an earlier purchase did. */
-  restore: z.optional(resultNameSchema),
-  delayMs: z._default(z.coerce.number(), 800),
+  restore: v.optional(resultNameSchema),
+  delayMs: v.pipe(v.optional(v.string(), "800"), v.toNumber()),
 });
 
-export type FakeResultName = z.infer<typeof resultNameSchema>;
-export type FakeBillingOptions = z.infer<typeof optionsSchema>;
+export type FakeResultName = v.InferOutput<typeof resultNameSchema>;
+export type FakeBillingOptions = v.InferOutput<typeof optionsSchema>;
 
 export function getFakeBillingOptions(): FakeBillingOptions {
-  return optionsSchema.parse({
+  return v.parse(optionsSchema, {
     product: getQueryParameter("billingProduct") ?? process.env.EXPO_PUBLIC_BILLING_PRODUCT,
     buy: getQueryParameter("billingBuy") ?? process.env.EXPO_PUBLIC_BILLING_BUY,
     restore: getQueryParameter("billingRestore") ?? process.env.EXPO_PUBLIC_BILLING_RESTORE,

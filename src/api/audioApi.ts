@@ -1,5 +1,5 @@
 import { create as createHttpClient } from "axios";
-import { z } from "zod";
+import * as v from "valibot";
 
 import type { components, operations } from "./generated/schema";
 
@@ -15,14 +15,15 @@ export type AudioApi = {
   ) => Promise<Uint8Array<ArrayBuffer>>;
 };
 
-const catalogueSchema: z.ZodType<CatalogueLesson[]> = z.array(
-  z.object({
-    id: z.string(),
-    audioKey: z.string(),
-    audioVersion: z.int().nonnegative(),
-    sha256: z.string(),
-    timingHash: z.string(),
+const catalogueSchema: v.GenericSchema<CatalogueLesson[]> = v.array(
+  v.object({
+    id: v.string(),
+    audioKey: v.string(),
+    audioVersion: v.pipe(v.number(), v.safeInteger(), v.minValue(0)),
+    sha256: v.string(),
+    timingHash: v.string(),
   }),
+  "Invalid response to GET /lessons: expected array",
 );
 
 export function createAudioApi(apiUrl: string): AudioApi {
@@ -31,7 +32,7 @@ export function createAudioApi(apiUrl: string): AudioApi {
   return {
     async fetchCatalogue({ timeoutMs, signal }) {
       const response = await client.get("/lessons", { timeout: timeoutMs, signal });
-      return catalogueSchema.parse(response.data);
+      return v.parse(catalogueSchema, response.data);
     },
 
     async fetchAudio({ audioKey, audioVersion }, { timeoutMs, signal, onProgress }) {

@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import {
   DEFAULT_SETTINGS,
@@ -18,15 +18,15 @@ export type KeyValueStorage = {
 
 export type SettingsRepository = ReturnType<typeof createSettingsRepository>;
 
-const SETTING_SCHEMAS: { [Name in keyof Settings]: z.ZodMiniType<Settings[Name]> } = {
-  readingMode: z.enum(READING_MODES),
-  speed: z.literal(SPEEDS),
-  playMode: z.enum(PLAY_MODES),
-  textSize: z.enum(TEXT_SIZES),
-  language: z.enum(LANGUAGE_SETTINGS),
-  unlocked: z.boolean(),
-  audioCache: z.record(z.string(), z.int()),
-  isLookupHintDismissed: z.boolean(),
+const SETTING_SCHEMAS: { [Name in keyof Settings]: v.GenericSchema<Settings[Name]> } = {
+  readingMode: v.picklist(READING_MODES),
+  speed: v.picklist(SPEEDS),
+  playMode: v.picklist(PLAY_MODES),
+  textSize: v.picklist(TEXT_SIZES),
+  language: v.picklist(LANGUAGE_SETTINGS),
+  unlocked: v.boolean(),
+  audioCache: v.record(v.string(), v.pipe(v.number(), v.safeInteger())),
+  isLookupHintDismissed: v.boolean(),
 };
 
 /** Each setting has its own key, so an invalid value falls back to its default alone. */
@@ -34,7 +34,7 @@ export function createSettingsRepository(storage: KeyValueStorage) {
   async function loadSetting(name: keyof Settings) {
     const json = await storage.getItem(getStorageKey(name));
     try {
-      return SETTING_SCHEMAS[name].parse(JSON.parse(json ?? "null"));
+      return v.parse(SETTING_SCHEMAS[name], JSON.parse(json ?? "null"));
     } catch {
       return DEFAULT_SETTINGS[name];
     }
