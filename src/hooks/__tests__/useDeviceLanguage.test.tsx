@@ -1,17 +1,21 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, renderHook } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
 import { createTestServices } from "@/src/testFixtures/createTestServices";
-import { renderApp } from "@/src/testFixtures/renderApp";
+
+import { useDeviceLanguage } from "../useDeviceLanguage";
+import { ServicesContext } from "../useServices";
 
 test("follows a device language that changed while the app was in the background", async () => {
   const getLanguageCode = jest.fn(() => "en");
-  await renderApp(await createTestServices({ device: { getLanguageCode } }));
+  const services = await createTestServices({ device: { getLanguageCode } });
+  await renderHook(useDeviceLanguage, {
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
 
   getLanguageCode.mockReturnValue("zh");
-  await act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("active")),
-  );
+  await act(() => onAppStateChange("active"));
 
-  expect(await screen.findByRole("tab", { name: "设置" })).toBeOnTheScreen();
+  expect(services.i18n.language).toBe("zh");
 });
