@@ -10,7 +10,7 @@ import { getAdBanner } from "./ads/getAdBanner";
 import { createFakeBilling } from "./billing/fakeBilling";
 import { getFakeBillingOptions } from "./billing/fakeBillingOptions";
 import { createBrowserAudioFileStore } from "./browser/browserAudioFileStore";
-import { keepHiddenScreenLayout } from "./browser/keepHiddenScreenLayout";
+import { applyNativeLayoutRules } from "./browser/applyNativeLayoutRules";
 import { loadBrowserFonts } from "./browser/loadBrowserFonts";
 import { preventClickThrough } from "./browser/preventClickThrough";
 import { getApiUrl } from "./getApiUrl";
@@ -18,7 +18,7 @@ import { getApiUrl } from "./getApiUrl";
 export function registerDevelopmentApp(bookSource: BookSource): void {
   const isBrowser = Platform.OS === "web";
   if (isBrowser) {
-    keepHiddenScreenLayout();
+    applyNativeLayoutRules();
     loadBrowserFonts();
     preventClickThrough();
   }

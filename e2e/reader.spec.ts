@@ -28,7 +28,7 @@ test.beforeEach(({ openApp }) => openApp());
 test("acceptance 6: English only shows no Chinese line in any lesson", async ({ page }) => {
   await openFirstLesson(page);
   await page.getByRole("radio", { name: "English" }).tap();
-  await getButton(page, "Back").tap();
+  await getButton(page, /^Back$/).tap();
 
   await getButton(page, /^In the Dinosaur Hall/).tap();
 
@@ -50,7 +50,7 @@ test("continues at the last sentence after a restart", async ({ page }) => {
   await openFirstLesson(page);
   await getButton(page, /1\.65 metres/).tap();
   await getButton(page, "Pause").tap();
-  await getButton(page, "Back").tap();
+  await getButton(page, /^Back$/).tap();
   await expect(page.getByText("Sentence 4 of")).toBeVisible();
   await page.reload();
 
@@ -104,7 +104,7 @@ test("keeps playing in the mini-player after leaving the Reader", async ({ page 
   await openFirstLesson(page);
   await getButton(page, /^Play$/).tap();
 
-  await getButton(page, "Back").tap();
+  await getButton(page, /^Back$/).tap();
 
   await expect(getButton(page, /^Open the playing lesson/)).toContainText("Every class puts");
 });
