@@ -77,6 +77,10 @@ export function getButton(name) {
   return screen.getByRole("button", { name });
 }
 
+export function findEnabledButton(name) {
+  return screen.findByRole("button", { name, disabled: false });
+}
+
 export function getOptionButtons() {
   return within(screen.getByLabelText("Options")).getAllByRole("button");
 }

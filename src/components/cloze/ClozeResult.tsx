@@ -2,8 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Oriole } from "@/src/components/art/Oriole";
-import { ButtonRow } from "@/src/components/practice/ButtonRow";
 import { PracticeFooter } from "@/src/components/practice/PracticeFooter";
+import { ResultButtons } from "@/src/components/practice/ResultButtons";
 import { StarRating } from "@/src/components/practice/StarRating";
 import { Text } from "@/src/components/ui/Text";
 import type { Lesson } from "@/src/domain/content";
@@ -54,7 +54,7 @@ export function ClozeResult({ lesson, answers, onRestart, onExit }: Props) {
           </Text>
         </View>
       </View>
-      <ButtonRow
+      <ResultButtons
         secondary={{ label: t("cloze.tryAgain"), onPress: onRestart }}
         primary={{ label: t("common.done"), onPress: onExit }}
       />

@@ -25,8 +25,8 @@ import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
 
-import { ButtonRow } from "./ButtonRow";
 import { PracticeFooter } from "./PracticeFooter";
+import { ResultButtons } from "./ResultButtons";
 import { StarRating } from "./StarRating";
 import { WordResultRow } from "./WordResultRow";
 
@@ -80,9 +80,9 @@ export function PracticeSummary({ answers, onRetry, onRestart, getForm }: Props)
       </ScrollView>
       <PracticeFooter>
         {missedWordIds.length > 0 ? (
-          <ButtonRow secondary={doneButton} primary={retryButton} />
+          <ResultButtons secondary={doneButton} primary={retryButton} />
         ) : (
-          <ButtonRow secondary={restartButton} primary={doneButton} />
+          <ResultButtons secondary={restartButton} primary={doneButton} />
         )}
       </PracticeFooter>
     </>

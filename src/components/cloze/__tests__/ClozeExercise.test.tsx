@@ -1,7 +1,11 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createCloze } from "@/src/domain/practice/cloze";
-import { createPracticeServices, getButton } from "@/src/testFixtures/practiceScreens";
+import {
+  createPracticeServices,
+  findEnabledButton,
+  getButton,
+} from "@/src/testFixtures/practiceScreens";
 import { renderApp } from "@/src/testFixtures/renderApp";
 import { createSeededRandom } from "@/src/testFixtures/seededRandom";
 
@@ -145,7 +149,7 @@ test("starts another try with empty blanks", async () => {
   const { user, blanks } = await openCloze();
   await submitBlanks(blanks);
 
-  await user.press(getButton("Try again"));
+  await user.press(await findEnabledButton("Try again"));
 
   expect(screen.getByLabelText(/^0 of \d+ blanks filled$/)).toBeOnTheScreen();
 });

@@ -16,7 +16,7 @@ const getHeading = (name) => screen.getByRole("heading", { name });
 const pressControl = async (name, role = "button") =>
   userEvent
     .setup({ advanceTimers: jest.advanceTimersByTime })
-    .press(await screen.findByRole(role, { name }));
+    .press(await screen.findByRole(role, { name, disabled: false }));
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] }));
 

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { buildNewWord } from "@/src/testFixtures/builders";
 import {
   createPracticeServices,
+  findEnabledButton,
   getButton,
   renderPractice,
 } from "@/src/testFixtures/practiceScreens";
@@ -71,7 +72,7 @@ test("adds all missed words to New Words", async () => {
 test("retries only the missed words", async () => {
   const { user } = await openSummary({ correctWordIds: ["heavy"], missedWordIds: ["library"] });
 
-  await user.press(getButton("Retry 1 word"));
+  await user.press(await findEnabledButton("Retry 1 word"));
 
   expect(await screen.findByLabelText("Question 1 of 1")).toBeOnTheScreen();
   expect(screen.getByRole("heading", { name: "图书馆" })).toBeOnTheScreen();
@@ -80,7 +81,7 @@ test("retries only the missed words", async () => {
 test("offers another round when nothing was missed", async () => {
   const { user } = await openSummary({ correctWordIds: ["heavy", "library"] });
 
-  await user.press(getButton("Another round"));
+  await user.press(await findEnabledButton("Another round"));
 
   expect(await screen.findByLabelText("Question 1 of 2")).toBeOnTheScreen();
 });
@@ -88,7 +89,7 @@ test("offers another round when nothing was missed", async () => {
 test("leads back with Done", async () => {
   const { user } = await openSummary({ correctWordIds: ["library"] });
 
-  await user.press(getButton("Done"));
+  await user.press(await findEnabledButton("Done"));
 
   expect(screen.getByRole("heading", { name: "Previous screen" })).toBeOnTheScreen();
 });
