@@ -193,6 +193,19 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
       expect(app.getState()).toMatchObject({ status: "paused", sentenceId: "a-2" });
     });
 
+    test("headphone Next stays in the lesson of playSentenceOnce, even in bookLoop", async () => {
+      const app = await createHarness({ playMode: "bookLoop" });
+      await app.startPlaying("a-4");
+      app.player.unloadLesson();
+      app.player.playSentenceOnce("a-4");
+      await app.advance(2 * SENTENCE_MS);
+
+      app.audio.pressNext();
+      await app.advance(2 * SENTENCE_MS);
+
+      expect(app.getState().lessonId).toBe("a");
+    });
+
     test.each([
       ["the paused sentence", 0, "a-2"],
       ["a lesson that has ended", LESSON_MS, "a-1"],
