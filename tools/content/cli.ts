@@ -10,6 +10,7 @@ import { checkBook } from "./commands/checkBook";
 import { createProgressReporter, reportResult } from "./commands/reporting";
 import { Diagnostics } from "./diagnostics";
 import { type BookOptions, getLessonAudioDirectory } from "./options";
+import { TABLES } from "./tables/definitions";
 
 const REPOSITORY_DIRECTORY = path.resolve(__dirname, "../..");
 
@@ -24,6 +25,15 @@ function parseEncoding(label: string): string {
   } catch {
     throw new InvalidArgumentError("Expected an encoding label such as utf-8, gbk or utf-16le.");
   }
+}
+
+function addTableEncoding(value: string, encodings: Record<string, string>) {
+  const [file = "", label] = value.split("=");
+  const files = Object.values(TABLES).map((table) => table.file);
+  if (!files.includes(file) || label === undefined) {
+    throw new InvalidArgumentError(`Expected <file>=<label>, with one of ${files.join(", ")}.`);
+  }
+  return { ...encodings, [file]: parseEncoding(label) };
 }
 
 function createDirectoryOption(flag: string, description: string, defaultPath: string): Option {
@@ -49,7 +59,13 @@ function addBookCommand(name: string, description: string): Command {
     .addOption(
       createDirectoryOption("--word-audio-directory", "word and example audio", "assets/words"),
     )
-    .option("--encoding <label>", "the tables' encoding, such as gbk", parseEncoding, "utf-8");
+    .option("--encoding <label>", "the tables' encoding, such as gbk", parseEncoding, "utf-8")
+    .option(
+      "--table-encoding <file=label>",
+      "one table's encoding, such as sentences.csv=gbk; can be repeated",
+      addTableEncoding,
+      {},
+    );
 }
 
 addBookCommand("build", "build the JSON files and the audio that changed").action(

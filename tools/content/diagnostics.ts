@@ -17,6 +17,10 @@ export class Diagnostics {
     this.errors.push({ file, row, message });
   }
 
+  addErrors(errors: Diagnostic[]): void {
+    this.errors.push(...errors);
+  }
+
   /** Keeps only the first error of a cell, because later ones follow from it. */
   addCellError({ file, row }: SourceLocation, column: string, message: string): void {
     const cell = `${file}:${row}:${column}`;

@@ -6,8 +6,14 @@ export type BookOptions = {
   outputDirectory: string;
   wordAudioDirectory: string;
   encoding: string;
+  /** Overrides `encoding`, by file name. */
+  tableEncoding: Record<string, string>;
 };
 
 export function getLessonAudioDirectory(contentDirectory: string): string {
   return path.join(contentDirectory, "audio");
+}
+
+export function getRecordingsDirectory(contentDirectory: string): string {
+  return path.join(contentDirectory, "recordings");
 }

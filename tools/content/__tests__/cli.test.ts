@@ -46,23 +46,23 @@ test("check passes on a built book", () => {
   expect(runCommand("check", writeBuiltBook()).status).toBe(0);
 });
 
-test("check names the lesson audio of a changed sentence", () => {
+test("check names the row and the audio of a changed lesson", () => {
   const options = writeBuiltBook();
   writeTables(options, { sentences: [createSentence("Bird!")] });
 
   expect(runCommand("check", options)).toMatchObject({
     status: 1,
-    stderr: expect.stringContaining("pets.mp3"),
+    stderr: expect.stringContaining("lessons.csv, row 2: audio/pets.mp3"),
   });
 });
 
-test("check names a deleted word clip", () => {
+test("check names the row of a deleted word clip", () => {
   const options = writeBuiltBook();
   rmSync(path.join(options.wordAudioDirectory, "word_cat.mp3"));
 
   expect(runCommand("check", options)).toMatchObject({
     status: 1,
-    stderr: expect.stringContaining("word_cat.mp3"),
+    stderr: expect.stringContaining("words.csv, row 2: words/word_cat.mp3"),
   });
 });
 
@@ -80,5 +80,12 @@ test("rejects an unknown encoding", () => {
   expect(runCommand("build", writeBook(), "--encoding", "ansi")).toMatchObject({
     status: 1,
     stderr: expect.stringContaining("'ansi' is invalid"),
+  });
+});
+
+test("rejects an encoding for an unknown table", () => {
+  expect(runCommand("build", writeBook(), "--table-encoding", "text.csv=gbk")).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining("'text.csv=gbk' is invalid"),
   });
 });

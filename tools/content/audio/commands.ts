@@ -60,7 +60,7 @@ export async function runListen(
   outputDirectory: string,
 ): Promise<void> {
   const { lessons } = await readLessonManifest(lessonAudioDirectory);
-  const lesson = lessons.find(({ id }) => id === lessonId);
+  const lesson = lessons.find(({ id }) => id === lessonId.toLowerCase());
   if (!lesson)
     throw new Error(`lessonId "${lessonId}" has no built audio in ${lessonAudioDirectory}`);
   const bytes = await readFile(getAudioPath(lessonAudioDirectory, lesson.audioKey));

@@ -4,6 +4,8 @@ import path from "node:path";
 
 import { z } from "zod";
 
+import { formatRecords } from "../formatRecords";
+
 export const LESSON_MANIFEST_NAME = "manifest.json";
 export const CLIP_MANIFEST_NAME = "clips.json";
 
@@ -74,11 +76,6 @@ async function readManifest<T>(
       cause,
     });
   }
-}
-
-/** One line for each record, so that a diff shows which audio changed. */
-function formatRecords(records: object[]): string {
-  return `[\n${records.map((record) => JSON.stringify(record)).join(",\n")}\n]`;
 }
 
 export function formatLessonManifest({ lessons, retiredVersions }: LessonManifest): string {

@@ -29,11 +29,8 @@ type PlanItem<TRecord> = {
   currentRecord: TRecord | null;
 };
 
-export type PlannedLesson = PlanItem<LessonRecord> & {
-  id: string;
-  audioKey: string;
-  sentences: PlannedSentence[];
-};
+export type PlannedLesson = PlanItem<LessonRecord> &
+  Omit<LessonInput, "sentences"> & { sentences: PlannedSentence[] };
 
 export type PlannedClip = PlanItem<ClipRecord> & ClipInput & SynthesisRequest;
 

@@ -6,6 +6,8 @@ import { LESSON_MANIFEST_NAME } from "./manifests";
 import { planAudio } from "./planAudio";
 import type { AudioInput, AudioReadResult } from "./types";
 
+const REMEDY = "run npm run content:build";
+
 /** Returns the previous build's audio if it matches the sources. Needs neither ffmpeg nor a synthesiser. */
 export async function readBuiltAudio(input: AudioInput): Promise<AudioReadResult> {
   const plan = await planAudio(input);
@@ -14,18 +16,24 @@ export async function readBuiltAudio(input: AudioInput): Promise<AudioReadResult
     plan.lessons.map(({ id, currentRecord }) => currentRecord && { ...currentRecord, id }),
   );
   const clips = compact(plan.clips.map(({ currentRecord }) => currentRecord));
-  const stalePaths = [...plan.lessons, ...plan.clips]
+  const getFile = (filePath: string) => path.relative(contentDirectory, filePath);
+  const staleItemProblems = [...plan.lessons, ...plan.clips]
     .filter(({ currentRecord }) => currentRecord === null)
-    .map(({ targetPath }) => targetPath);
+    .map(({ location, targetPath }) => ({
+      ...location,
+      message: `${getFile(targetPath)} is missing or stale; ${REMEDY}`,
+    }));
+  const stalePaths = [...plan.obsoletePaths];
   if (!isEqual(lessons, plan.previousManifest.lessons)) {
     stalePaths.push(path.join(input.lessonAudioDirectory, LESSON_MANIFEST_NAME));
   }
   const problems = [
     ...plan.problems,
-    ...[...stalePaths, ...plan.obsoletePaths].map((stalePath) => ({
-      file: path.relative(contentDirectory, stalePath),
+    ...staleItemProblems,
+    ...stalePaths.map((stalePath) => ({
+      file: getFile(stalePath),
       row: null,
-      message: "built audio is stale; run npm run content:build",
+      message: `built audio is stale; ${REMEDY}`,
     })),
   ];
   return problems.length > 0

@@ -1,5 +1,7 @@
 import type { FormLabel } from "@/src/domain/content";
 
+import type { SourceLocation } from "../diagnostics";
+
 export type Voice = "male" | "female";
 
 /** A word or phrase inside a text, with the dictionary entry that says how it sounds there. */
@@ -25,12 +27,18 @@ export type SentenceInput = BoundaryCorrection & {
   words: WordInput[];
 };
 
-export type LessonInput = { id: string; audioKey: string; sentences: SentenceInput[] };
+export type LessonInput = {
+  id: string;
+  location: SourceLocation;
+  audioKey: string;
+  sentences: SentenceInput[];
+};
 
 /** A headword, a form or an example. */
 export type ClipInput = {
   /** Unique, and valid as an Android resource name. Also the base name of its recording. */
   audioKey: string;
+  location: SourceLocation;
   text: string;
   isExample: boolean;
   /** The whole text, or in an example the word that it illustrates. */

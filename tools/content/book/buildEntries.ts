@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit";
+import { pick, uniqBy } from "es-toolkit";
 
 import { groupByKeys } from "../collections";
 import type { Diagnostics } from "../diagnostics";
@@ -34,7 +34,7 @@ function buildSense(
   texts: string[],
   diagnostics: Diagnostics,
 ): EntrySense {
-  const { pos, zh, exampleEn, exampleZh } = row;
+  const { exampleEn } = row;
   const match = findEntryRange(exampleEn, texts);
   if (!match && texts[0]) {
     const message = `"${exampleEn}" contains neither "${texts[0]}" nor a form of it from forms.csv`;
@@ -42,16 +42,17 @@ function buildSense(
   }
   const exampleRange = match?.range ?? [0, 0];
   const exampleFormIndex = match && match.textIndex > 0 ? match.textIndex - 1 : null;
-  return { key, pos, zh, exampleEn, exampleZh, exampleRange, exampleFormIndex };
+  const cells = pick(row, ["file", "row", "pos", "zh", "exampleEn", "exampleZh"]);
+  return { ...cells, key, exampleRange, exampleFormIndex };
 }
 
 export function listEntryForms(entry: Entry): EntryForm[] {
   return [null, ...entry.forms.keys()].map((formIndex) => ({ entry, formIndex }));
 }
 
-/** Returns the spelling, sound and label of a headword or form. A headword's label is null. */
+/** Returns the spelling, sound, label and row of a headword or form. A headword's label is null. */
 export function getFormDetails({ entry, formIndex }: EntryForm) {
   const form = formIndex === null ? undefined : entry.forms[formIndex];
-  const { text, phonetic, phoneticUs } = form ?? entry;
-  return { text, phonetic, phoneticUs, label: form?.label ?? null };
+  const { text, phonetic, phoneticUs, file, row } = form ?? entry;
+  return { text, phonetic, phoneticUs, label: form?.label ?? null, location: { file, row } };
 }

@@ -4,25 +4,43 @@ import { groupByKeys } from "../collections";
 import type { Diagnostics } from "../diagnostics";
 import { createConflictIndex } from "../questions/conflictIndex";
 import { generateQuestions } from "../questions/generateQuestions";
-import type { Tables } from "../tables/definitions";
+import { type TableName, TABLES, type Tables } from "../tables/definitions";
+import type { TableSet } from "../tables/readTables";
 import { buildEntries } from "./buildEntries";
+import { findPhraseOnlyWords } from "./findPhraseOnlyWords";
 import { createLexicon } from "./lexicon";
 import { resolveKeyWords } from "./resolveKeyWords";
 import { resolveSentences } from "./resolveSentences";
 import type { CompiledBook, ResolvedSentence, ResolvedUnit } from "./types";
 import { validateRows } from "./validateRows";
 
-/** `book` is null when `diagnostics` has an error. */
-export type Compilation = { book: CompiledBook | null; missingWords: string[] };
+export type Compilation = {
+  /** Null when `diagnostics` has an error. */
+  book: CompiledBook | null;
+  /** Null when a table that decides them is unreadable. */
+  missingWords: string[] | null;
+};
 
-export function compileBook(tables: Tables, diagnostics: Diagnostics): Compilation {
-  validateRows(tables, diagnostics);
+/** Runs every check whose tables are readable. */
+export function compileBook(tableSet: TableSet, diagnostics: Diagnostics): Compilation {
+  const { tables, unreadableFiles } = tableSet;
+  const areReadable = (...names: TableName[]) =>
+    names.every((name) => !unreadableFiles.has(TABLES[name].file));
+
+  validateRows(tableSet, diagnostics);
+  if (!areReadable("words", "forms", "senses")) return { book: null, missingWords: null };
   const entries = buildEntries(tables, diagnostics);
+  if (!areReadable("sentences", "annotations")) return { book: null, missingWords: null };
   const { sentences, missingWords } = resolveSentences(tables, createLexicon(entries), diagnostics);
+  if (!areReadable("lessons")) return { book: null, missingWords };
   const units = resolveUnits(tables, sentences, diagnostics);
 
   const conflicts = createConflictIndex(entries, tables.synonyms);
-  const questions = generateQuestions(entries, conflicts, diagnostics);
+  const questions = generateQuestions(
+    entries,
+    { conflicts, phraseOnlyWords: findPhraseOnlyWords(sentences) },
+    diagnostics,
+  );
 
   const [info] = tables.book;
   if (!info || diagnostics.hasErrors()) return { book: null, missingWords };

@@ -4,7 +4,10 @@ import type { Row } from "../tables/definitions";
 import type { EntryMatch } from "../text/findEntryRange";
 import type { TextToken } from "../text/tokenize";
 
-export type EntrySense = Pick<Row<"words">, "pos" | "zh" | "exampleEn" | "exampleZh"> & {
+export type EntrySense = Pick<
+  Row<"words">,
+  "file" | "row" | "pos" | "zh" | "exampleEn" | "exampleZh"
+> & {
   /** The key in senses.csv, or null for the main sense. */
   key: string | null;
   exampleRange: EntryMatch["range"];

@@ -1,11 +1,15 @@
 import type { Diagnostics, SourceLocation } from "../diagnostics";
 import { TABLES, type Tables } from "../tables/definitions";
+import type { TableSet } from "../tables/readTables";
 
 /** The `phraseId` that undoes an automatic phrase match. */
 export const NO_PHRASE = "none";
 
 /** Reports duplicate ids, references to rows that do not exist, and empty units and lessons. */
-export function validateRows(tables: Tables, diagnostics: Diagnostics): void {
+export function validateRows(
+  { tables, unreadableFiles }: TableSet,
+  diagnostics: Diagnostics,
+): void {
   function requireUnique<Row extends SourceLocation>(rows: Row[], ...columns: (keyof Row)[]) {
     const firstRows = new Map<string, number>();
     for (const row of rows) {
@@ -24,6 +28,7 @@ export function validateRows(tables: Tables, diagnostics: Diagnostics): void {
     column: keyof Row & string,
     target: { file: string; values: Set<unknown> },
   ) {
+    if (unreadableFiles.has(target.file)) return;
     for (const row of rows) {
       const values = [row[column]].flat();
       const unmatched = values.filter((value) => value !== null && !target.values.has(value));

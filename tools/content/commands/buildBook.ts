@@ -2,11 +2,12 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+import { validateLessonRecordings } from "../audio/recordings";
 import type { AudioBuildOptions, AudioBuildResult, AudioInput } from "../audio/types";
 import { compileBook } from "../book/compileBook";
 import type { CompiledBook } from "../book/types";
 import type { Diagnostics } from "../diagnostics";
-import type { BookOptions } from "../options";
+import { type BookOptions, getRecordingsDirectory } from "../options";
 import { createAudioInput } from "../output/createAudioInput";
 import { findStaleLine } from "../output/findStaleLine";
 import { planClips } from "../output/planClips";
@@ -26,11 +27,18 @@ export async function buildBook(
   options: BookOptions,
   { buildAudio, onProgress, diagnostics }: BuildDependencies,
 ): Promise<CompiledBook | null> {
-  const tables = readTables(options, diagnostics);
-  if (!tables) return null;
-  const { book, missingWords } = compileBook(tables, diagnostics);
-  updateMissingWordsFile(options.contentDirectory, missingWords, diagnostics);
-  if (!book) return null;
+  const { contentDirectory } = options;
+  const tableSet = readTables(options, diagnostics);
+  const { book, missingWords } = compileBook(tableSet, diagnostics);
+  if (missingWords) updateMissingWordsFile(contentDirectory, missingWords, diagnostics);
+  if (!book) {
+    const lessonIds = tableSet.tables.lessons.map(({ id }) => id);
+    if (lessonIds.length > 0) {
+      const directory = getRecordingsDirectory(contentDirectory);
+      diagnostics.addErrors(await validateLessonRecordings(directory, lessonIds));
+    }
+    return null;
+  }
 
   const plan = planClips(book.entries);
   const stagingDirectory = mkdtempSync(path.join(tmpdir(), "oriole-content-"));
@@ -38,7 +46,7 @@ export async function buildBook(
     const audioInput = createAudioInput(book, plan.clips, options);
     const result = await buildAudio(audioInput, { stagingDirectory, onProgress });
     if (!result.isValid) {
-      for (const problem of result.problems) diagnostics.addError(problem, problem.message);
+      diagnostics.addErrors(result.problems);
       return null;
     }
     const stagedOutput = renderOutput(book, plan, result.audio, options)

@@ -21,14 +21,13 @@ export async function checkBook(
   options: BookOptions,
   { readBuiltAudio, diagnostics }: CheckDependencies,
 ): Promise<CompiledBook | null> {
-  const tables = readTables(options, diagnostics);
-  const book = tables && compileBook(tables, diagnostics).book;
+  const { book } = compileBook(readTables(options, diagnostics), diagnostics);
   if (!book) return null;
 
   const plan = planClips(book.entries);
   const result = await readBuiltAudio(createAudioInput(book, plan.clips, options));
   if (!result.isValid) {
-    for (const problem of result.problems) diagnostics.addError(problem, problem.message);
+    diagnostics.addErrors(result.problems);
     return null;
   }
   for (const outputFile of renderOutput(book, plan, result.audio, options)) {

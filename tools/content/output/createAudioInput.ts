@@ -1,9 +1,7 @@
-import path from "node:path";
-
 import type { AudioInput, ClipInput, SentenceInput, Voice } from "../audio/types";
 import type { CompiledBook, ResolvedSentence } from "../book/types";
 import { getRequired } from "../collections";
-import { type BookOptions, getLessonAudioDirectory } from "../options";
+import { type BookOptions, getLessonAudioDirectory, getRecordingsDirectory } from "../options";
 import { getEndOffset } from "../text/tokenize";
 import { createWordInput } from "./planClips";
 
@@ -28,8 +26,9 @@ export function createAudioInput(
   return {
     lessons: book.units
       .flatMap(({ lessons }) => lessons)
-      .map(({ id, sentences }) => ({
+      .map(({ id, file, row, sentences }) => ({
         id,
+        location: { file, row },
         audioKey: id,
         sentences: sentences.map(createSentenceInput),
       })),
@@ -41,7 +40,7 @@ export function createAudioInput(
       audioKey: audioKey ?? "",
       phonemes,
     })),
-    recordingsDirectory: path.join(contentDirectory, "recordings"),
+    recordingsDirectory: getRecordingsDirectory(contentDirectory),
     lessonAudioDirectory: getLessonAudioDirectory(contentDirectory),
     clipAudioDirectory: wordAudioDirectory,
   };

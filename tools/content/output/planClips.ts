@@ -28,9 +28,9 @@ export function planClips(entries: Entry[]): ClipPlan {
   }
 
   function addWordClip(nameParts: string[], form: EntryForm): string {
-    const { text } = getFormDetails(form);
+    const { text, location } = getFormDetails(form);
     const word = createWordInput(form, [0, text.length]);
-    return addClip(nameParts, { text, isExample: false, word });
+    return addClip(nameParts, { location, text, isExample: false, word });
   }
 
   function addEntryClips(entry: Entry): EntryAudioKeys {
@@ -39,8 +39,9 @@ export function planClips(entries: Entry[]): ClipPlan {
       forms: entry.forms.map(({ text }, formIndex) =>
         addWordClip(["form", entry.id, text], { entry, formIndex }),
       ),
-      examples: entry.senses.map(({ key, exampleEn, exampleRange, exampleFormIndex }) =>
+      examples: entry.senses.map(({ key, file, row, exampleEn, exampleRange, exampleFormIndex }) =>
         addClip(key === null ? ["example", entry.id] : ["sense", entry.id, key], {
+          location: { file, row },
           text: exampleEn,
           isExample: true,
           word: createWordInput({ entry, formIndex: exampleFormIndex }, exampleRange),

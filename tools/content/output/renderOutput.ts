@@ -2,6 +2,7 @@ import path from "node:path";
 
 import type { BookAudio } from "../audio/types";
 import type { CompiledBook } from "../book/types";
+import { formatRecords } from "../formatRecords";
 import type { BookOptions } from "../options";
 import { assembleRecords } from "./assembleRecords";
 import type { ClipPlan } from "./planClips";
@@ -20,7 +21,7 @@ export function renderOutput(
     { name: "book.json", text: `${JSON.stringify(book, null, 2)}\n` },
     ...Object.entries(recordLists).map(([name, records]) => ({
       name: `${name}.json`,
-      text: `[\n${records.map((record) => JSON.stringify(record)).join(",\n")}\n]\n`,
+      text: `${formatRecords(records)}\n`,
     })),
     { name: "wordAudio.ts", text: renderAssetModule(plan, options) },
   ];

@@ -11,10 +11,16 @@ import type { ConflictIndex } from "./conflictIndex";
 
 const DISTRACTOR_COUNT = 3;
 
+type Exclusions = {
+  conflicts: ConflictIndex;
+  /** A pupil has not met these alone, and their glosses refer to their phrases. */
+  phraseOnlyWords: Set<Entry>;
+};
+
 /** Generates one question of each type for every entry. The same entries give the same questions. */
 export function generateQuestions(
   entries: Entry[],
-  conflicts: ConflictIndex,
+  exclusions: Exclusions,
   diagnostics: Diagnostics,
 ): QuestionItem[] {
   const sources: Record<QuestionType, CandidateSource> = {
@@ -26,7 +32,7 @@ export function generateQuestions(
   return entries.flatMap((entry) =>
     QUESTION_TYPES.flatMap((type): QuestionItem[] => {
       const getOption = ({ zh, text }: Entry) => (type === "enToZh" ? zh : text);
-      const distractors = selectDistractors(entry, sources[type](entry), conflicts);
+      const distractors = selectDistractors(entry, sources[type](entry), exclusions);
       const [first, second, third] = distractors.map(getOption);
       if (first === undefined || second === undefined || third === undefined) {
         diagnostics.addCellError(
@@ -47,10 +53,11 @@ export function generateQuestions(
 function selectDistractors(
   entry: Entry,
   candidates: Iterable<Entry>,
-  conflicts: ConflictIndex,
+  { conflicts, phraseOnlyWords }: Exclusions,
 ): Entry[] {
   const options = [entry];
   for (const candidate of candidates) {
+    if (phraseOnlyWords.has(candidate)) continue;
     if (options.some((option) => conflicts.hasConflict(option, candidate))) continue;
     options.push(candidate);
     if (options.length > DISTRACTOR_COUNT) break;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { convertIpaToPhonemes, PhonemeError } from "../audio/pronunciation/phonemes";
 import {
   normalizeEnglish,
   normalizeGloss,
@@ -38,6 +39,15 @@ export function defineEnumColumn<const Value extends string>(
   return defineColumn<Value>(schema, values[0]);
 }
 
+function validateIpa(phonetic: string, context: z.RefinementCtx): void {
+  try {
+    convertIpaToPhonemes(phonetic);
+  } catch (error) {
+    if (!(error instanceof PhonemeError)) throw error;
+    context.addIssue(error.message);
+  }
+}
+
 const englishSchema = z.string().overwrite(normalizeEnglish);
 const idSchema = englishSchema.toLowerCase();
 const integerSchema = englishSchema
@@ -55,7 +65,8 @@ export const phoneticColumn = defineColumn(
     .regex(
       /^[^?]+$/,
       'expected IPA symbols; Excel replaces them with "?" in GBK, so save as "CSV UTF-8"',
-    ),
+    )
+    .superRefine(validateIpa),
   "",
 );
 export const idColumn = defineColumn(idSchema, "");
@@ -71,7 +82,12 @@ export const slugColumn = defineColumn(
   ),
   "",
 );
-export const integerColumn = defineColumn(integerSchema, 0);
+export const millisecondsColumn = defineColumn(
+  englishSchema
+    .regex(/^\d{1,9}$/, "expected whole milliseconds, such as 20700 for 0:20.7")
+    .transform(Number),
+  0,
+);
 export const positiveIntegerColumn = defineColumn(
   integerSchema.refine((value) => value > 0, "expected an integer of at least 1"),
   0,

@@ -52,6 +52,7 @@ export function writeBook(tables = {}) {
     outputDirectory: path.join(directory, "generated"),
     wordAudioDirectory: path.join(directory, "words"),
     encoding: "utf-8",
+    tableEncoding: {},
   };
   writeTables(options, { ...BASE_TABLES, ...tables });
   return options;
@@ -72,7 +73,7 @@ export function writeTables({ contentDirectory }, tables) {
 export function readBook(tables, options = {}) {
   const diagnostics = new Diagnostics();
   return {
-    tables: readTables({ ...writeBook(tables), ...options }, diagnostics),
+    tables: readTables({ ...writeBook(tables), ...options }, diagnostics).tables,
     errors: formatDiagnostics(diagnostics.errors),
     warnings: formatDiagnostics(diagnostics.warnings),
   };

@@ -32,7 +32,7 @@ function createLesson(id, texts = TEXTS) {
     speechStartMs: null,
     speechEndMs: null,
   }));
-  return { id, audioKey: id, sentences };
+  return { id, location: { file: "lessons.csv", row: 2 }, audioKey: id, sentences };
 }
 
 function createInput(overrides = {}) {
@@ -147,9 +147,11 @@ describe("incremental builds", () => {
     await buildAndInstall(input);
     await addRecording(input, "hello.wav", TEXTS);
 
-    expect((await readBuiltAudio(input)).problems).toContainEqual(
-      expect.objectContaining({ file: "audio/hello.mp3" }),
-    );
+    expect((await readBuiltAudio(input)).problems).toContainEqual({
+      file: "lessons.csv",
+      row: 2,
+      message: expect.stringContaining("audio/hello.mp3"),
+    });
   });
 });
 

@@ -37,12 +37,10 @@ export async function readTranscript(filePath: string): Promise<TranscriptLine[]
   return sentences;
 }
 
-/** Notepad's "Unicode" is UTF-16 with a byte-order mark. */
 function decodeText(bytes: Buffer, filePath: string): string {
-  const encoding = bytes[0] === 0xff && bytes[1] === 0xfe ? "utf-16le" : "utf-8";
   try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+    return new TextDecoder("utf-8", { fatal: true }).decode(bytes);
   } catch {
-    throw new Error(`transcript "${filePath}" is not valid ${encoding}; save it as UTF-8 text`);
+    throw new Error(`transcript "${filePath}" is not valid utf-8; save it as UTF-8 text`);
   }
 }

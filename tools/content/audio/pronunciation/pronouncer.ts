@@ -1,4 +1,4 @@
-import { compact, sortBy, uniqBy } from "es-toolkit";
+import { compact, sortBy } from "es-toolkit";
 
 import { FORM_LABELS } from "@/src/domain/content";
 
@@ -39,7 +39,7 @@ export class Pronouncer {
   }
 
   getProblems(): AudioProblem[] {
-    return uniqBy(this.problems, (problem) => `${problem.row} ${problem.message}`);
+    return this.problems;
   }
 
   pronounceSentence(text: string, words: WordInput[]): Utterance {
@@ -85,19 +85,7 @@ export class Pronouncer {
       .map((scope) => this.overrides.get(getOverrideKey(text, scope)))
       .find(Boolean);
     if (override) return [override];
-    if (!entry) return null;
-    const phonetic = entry.phoneticUs ?? entry.phonetic;
-    try {
-      return convertIpaToPhonemes(phonetic);
-    } catch (error) {
-      if (!(error instanceof PhonemeError)) throw error;
-      this.problems.push({
-        file: entry.formLabel ? "forms.csv" : "words.csv",
-        row: null,
-        message: `phonetic "${phonetic}" of "${text.toLowerCase()}": ${error.message}; correct it or add a row to pronunciations.csv`,
-      });
-      return null;
-    }
+    return entry && convertIpaToPhonemes(entry.phoneticUs ?? entry.phonetic);
   }
 
   private addOverride(

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { describe, expect, test } from "vitest";
@@ -106,6 +106,43 @@ describe("a failed build", () => {
 
     await expect(runBuild(options)).rejects.toThrow(options.outputDirectory);
     expect(readdirSync(options.wordAudioDirectory)).toEqual([]);
+  });
+});
+
+describe("one run", () => {
+  const getLocations = (errors) => errors.map((error) => error.split(":")[0]);
+
+  test("lists an unreadable table with the errors of the others", async () => {
+    const options = writeBook({
+      units: "no header",
+      sentences: [createSentence("Horse!"), createSentence("Cat!")],
+    });
+
+    expect(getLocations(await runBuild(options))).toEqual([
+      "sentences.csv, row 2",
+      "sentences.csv, row 3, column id",
+      "units.csv",
+    ]);
+  });
+
+  test.each(["characters", "lessons", "sentences", "words", "forms", "annotations"])(
+    "reports no reference to an unreadable %s table",
+    async (name) => {
+      const options = writeBook({ keyWords: [{ unit: 1, wordId: "cat" }], [name]: "no header" });
+
+      expect(getLocations(await runBuild(options))).toEqual([`${name}.csv`]);
+    },
+  );
+
+  test("lists a misnamed recording with the errors of the tables", async () => {
+    const options = writeBook({ sentences: [createSentence("Horse!")] });
+    mkdirSync(path.join(options.contentDirectory, "recordings"));
+    writeFileSync(path.join(options.contentDirectory, "recordings/pet.mp3"), "");
+
+    expect(getLocations(await runBuild(options))).toEqual([
+      "recordings/pet.mp3",
+      "sentences.csv, row 2",
+    ]);
   });
 });
 

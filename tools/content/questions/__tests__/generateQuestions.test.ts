@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { BASE_WORDS, compileTables, createWord } from "../../testFixtures/books";
+import { BASE_WORDS, compileTables, createSentence, createWord } from "../../testFixtures/books";
 
 const SEE = createWord("see", "siː", "verb", "看见");
 const EAT = createWord("eat", "iːt", "verb", "吃");
@@ -73,6 +73,25 @@ test("reports a word for which the book has too few distractors", () => {
   expect(errors[0]).toMatch(/^words\.csv, row 2, column id: a question on "cat" needs 3 words/);
 });
 
+describe("a word inside a phrase", () => {
+  const words = [
+    createWord("of", "əv", "preposition", "属于"),
+    createWord("course", "kɔːs", "noun", "课程"),
+    createWord("of course", "əv kɔːs", "phrase", "当然"),
+  ];
+
+  test.each([
+    ["is no distractor when it occurs only there", "Of course!", false],
+    ["is a distractor when it also occurs alone", "Of course! Course!", true],
+  ])("%s", (_description, en, isDistractor) => {
+    const { questions } = compileWords(words, { sentences: [createSentence(en)] });
+
+    const distractors = questions.flatMap((question) => question.distractors);
+
+    expect(distractors.includes("课程")).toBe(isDistractor);
+  });
+});
+
 describe("words that could both be right", () => {
   const watch = createWord("watch", "wɒtʃ", "verb", "观赏");
   const sense = { sense: "other", pos: "verb", exampleEn: "Watch!", exampleZh: "看！" };
@@ -115,9 +134,11 @@ describe("words that could both be right", () => {
   });
 
   test("are each other's synonymIds, by list or by meaning", () => {
-    const spot = createWord("spot", "spɒt", "verb", "发现，看见");
+    const sameMeaningWord = createWord("spot", "spɒt", "verb", "发现，看见");
 
-    const { synonymIds } = compileWords([SEE, watch, spot], { synonyms: [{ words: "see|watch" }] });
+    const { synonymIds } = compileWords([SEE, watch, sameMeaningWord], {
+      synonyms: [{ words: "see|watch" }],
+    });
 
     expect(["see", "watch", "spot"].map((id) => synonymIds.get(id))).toEqual([
       ["spot", "watch"],

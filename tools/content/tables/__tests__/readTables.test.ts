@@ -97,6 +97,12 @@ describe("encoding", () => {
     expect(errors).toEqual([expect.stringMatching(/row 2, column phonetic: .*GBK/)]);
   });
 
+  test("reads a GBK table beside a UTF-8 dictionary", () => {
+    const { tables } = readBook({ units }, { tableEncoding: { "units.csv": "gbk" } });
+
+    expect([tables.units[0].titleZh, tables.words[0].phonetic]).toEqual(["猫狗", "kæt"]);
+  });
+
   test("reads GBK when the option names it", () => {
     const book = "titleEn,titleZh,sourceEn,sourceZh\na,b,c,d";
     const lessons = `${HEADER}\npets,1,a,b,yes`;
@@ -128,6 +134,21 @@ describe("errors", () => {
   ])("reports %s", (_description, lessons, expectedError) => {
     expect(readBook({ lessons }).errors).toEqual([expect.stringMatching(expectedError)]);
   });
+
+  test("reports a symbol that is not English IPA", () => {
+    const { errors } = readBook({ words: [createWord("Xi", "ɕi", "name", "希")] });
+
+    expect(errors).toEqual([expect.stringMatching(/row 2, column phonetic: .*"ɕ" is not/)]);
+  });
+
+  test.each(["20.7", "20.0", "0:20.7"])(
+    "reports the time %s, which is not milliseconds",
+    (time) => {
+      const { errors } = readBook({ sentences: [createSentence("Cat!", { speechStartMs: time })] });
+
+      expect(errors).toEqual([expect.stringMatching(/column speechStartMs: .*milliseconds/)]);
+    },
+  );
 
   test("numbers rows as a spreadsheet does", () => {
     const lessons = `Title\n\n${HEADER}\na,1,"Two\nlines",猫,yes\n\nb,1,,猫,yes`;
