@@ -1,12 +1,15 @@
 import type { Page } from "@playwright/test";
+import { invert } from "es-toolkit";
 
-const ROMAN_NUMERALS = ["I", "II", "III", "IV", "V", "VI", "VII", "VIII", "IX"];
+import type { Language } from "../../src/i18n/createI18n";
+import * as messages from "../../src/i18n/messages/parentalGate";
 
-/** Answers the English gate as a parent would. */
-export async function passParentalGate(page: Page): Promise<void> {
+/** Answers the gate as a parent would. */
+export async function passParentalGate(page: Page, language: Language = "en"): Promise<void> {
+  const digitsByNumeral = invert(messages[language].numerals);
   const dialog = page.getByRole("dialog");
   const numerals = (await dialog.getByRole("note").innerText()).split(" · ");
   for (const numeral of numerals.reverse()) {
-    await dialog.getByRole("button", { name: `${ROMAN_NUMERALS.indexOf(numeral) + 1}` }).tap();
+    await dialog.getByRole("button", { name: digitsByNumeral[numeral] }).tap();
   }
 }
