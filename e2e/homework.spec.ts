@@ -10,7 +10,7 @@ const getButton = (page: Page, name: string | RegExp) =>
 const getHeading = (page: Page, name: string) => page.getByRole("heading", { name, exact: true });
 
 async function openUnitReview(page: Page) {
-  await getButton(page, /^Revision and dictation, Unit 1/).tap();
+  await getButton(page, /^Revision and dictation, .*Unit 1/).tap();
 }
 
 async function startUnitDictation(page: Page) {
@@ -74,7 +74,7 @@ test("unit revision looks up a key word, then tests the unit", async ({ page, op
   await openApp();
   await openUnitReview(page);
 
-  await getButton(page, /^young, comparative younger/).tap();
+  await getButton(page, /^young, younger/).tap();
   await expect(page.getByRole("dialog", { name: "young" })).toBeVisible();
   await getButton(page, "Close").tap({ position: { x: 10, y: 10 } });
   await getButton(page, "Word Test").tap();
@@ -93,7 +93,7 @@ test("a missed word stays in Mistakes until it is written correctly", async ({ p
   await page.reload();
   await page.getByRole("tab", { name: "New Words" }).tap();
   await getButton(page, "Mistakes, 1 word").tap();
-  await expect(getButton(page, /^heavy, comparative heavier/)).toBeVisible();
+  await expect(getButton(page, /^heavy, heavier/)).toBeVisible();
 
   await getButton(page, "Dictation").tap();
   await getButton(page, "Start Mistakes · 1 word").tap();

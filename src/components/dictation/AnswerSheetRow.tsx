@@ -36,7 +36,7 @@ export function AnswerSheetRow({ item, itemNumber, isWrong, onToggle }: Props) {
           <Text variant="title" color={isWrong ? colors.wrong : undefined}>
             {spoken.text}
           </Text>
-          <Text variant="caption" isSecondary numberOfLines={1}>
+          <Text variant="caption" isSecondary>
             {compact([note, hint]).join(" · ")}
           </Text>
         </View>

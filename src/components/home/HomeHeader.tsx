@@ -11,6 +11,7 @@ import { useBook } from "@/src/hooks/useBook";
 import { useLanguage } from "@/src/hooks/useLanguage";
 import { useTodayStudySeconds } from "@/src/hooks/useStudyTime";
 import { spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
 
 export function HomeHeader() {
@@ -26,7 +27,7 @@ export function HomeHeader() {
         <Text role="heading" variant="title">
           {t("common.appName")}
         </Text>
-        <Text variant="caption" isSecondary>
+        <Text variant="caption" isSecondary maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
           {language === "zh" ? info.titleZh : info.titleEn}
         </Text>
       </View>
@@ -57,5 +58,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.md,
   },
-  titles: { flex: 1 },
+  // The chip shrinks before the app's name would break.
+  titles: { flexGrow: 1, flexBasis: 96 },
 });

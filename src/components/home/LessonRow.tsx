@@ -21,6 +21,8 @@ import { useTheme, useUnitColors } from "@/src/theme/useTheme";
 
 import { DownloadControl } from "./DownloadControl";
 
+const BADGE_SIZE = 34;
+
 type Props = { lesson: Lesson };
 
 export function LessonRow({ lesson }: Props) {
@@ -34,7 +36,7 @@ export function LessonRow({ lesson }: Props) {
   const percent = getLessonPercent(lesson, progress);
   const studyTimeLabel = useStudyTimeLabel(progress?.studySeconds ?? 0);
   const studyTime = progress ? studyTimeLabel : t("common.notStarted");
-  const details = isLocked ? [t("common.locked")] : [t("home.percentDone", { percent }), studyTime];
+  const details = isLocked ? [t("common.locked")] : [studyTime, t("home.percentDone", { percent })];
 
   return (
     <View style={styles.row}>
@@ -43,7 +45,6 @@ export function LessonRow({ lesson }: Props) {
         onPress={() => openLesson(lesson)}
         style={[styles.lesson, isCompact && styles.compactLesson]}
       >
-        <LessonBadge lesson={lesson} isComplete={percent === 100} />
         <View style={styles.texts}>
           <Text variant="heading" style={styles.title}>
             {lesson.title}
@@ -61,6 +62,7 @@ export function LessonRow({ lesson }: Props) {
           {!isLocked && <ProgressBar percent={percent} color={unitColors.main} height={5} />}
         </View>
       </Touchable>
+      <LessonBadge lesson={lesson} isComplete={percent === 100} />
       <FavouriteButton lesson={lesson} />
       {isLocked ? (
         <IconButton
@@ -77,11 +79,18 @@ export function LessonRow({ lesson }: Props) {
   );
 }
 
+/** Drawn over the lesson's button, so that the button's visible text matches its label. */
 function LessonBadge({ lesson, isComplete }: Props & { isComplete: boolean }) {
+  const { isCompact } = useLayout();
   const unitColors = useUnitColors(lesson.unit);
   return (
     <View
-      style={[styles.badge, { backgroundColor: isComplete ? unitColors.main : unitColors.soft }]}
+      aria-hidden
+      style={[
+        styles.badge,
+        isCompact && styles.compactBadge,
+        { backgroundColor: isComplete ? unitColors.main : unitColors.soft },
+      ]}
     >
       {isComplete ? (
         <Icon icon={Check} size={18} color={unitColors.onMain} />
@@ -101,14 +110,17 @@ const styles = StyleSheet.create({
     minHeight: 76,
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.lg + BADGE_SIZE + spacing.md,
     paddingVertical: spacing.md,
   },
-  compactLesson: { gap: spacing.sm, paddingLeft: spacing.sm },
+  compactLesson: { paddingLeft: spacing.sm + BADGE_SIZE + spacing.sm },
+  compactBadge: { left: spacing.sm },
   badge: {
-    width: 34,
-    height: 34,
+    position: "absolute",
+    left: spacing.lg,
+    pointerEvents: "none",
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
     borderRadius: radii.pill,
     alignItems: "center",
     justifyContent: "center",

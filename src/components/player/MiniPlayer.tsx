@@ -30,18 +30,19 @@ function ActiveMiniPlayer({ sentenceId }: { sentenceId: string }) {
   const { toggle, stop } = useLessonPlayer();
   const openLesson = useOpenLesson();
   const isChinese = useSetting("readingMode") === "zh";
+  const text = isChinese ? sentence.zh : sentence.en;
   const title = isChinese ? lesson.titleZh : lesson.title;
 
   return (
     <View style={styles.container}>
       <View style={[styles.player, { backgroundColor: unitColors.player }]}>
         <Touchable
-          aria-label={t("player.openLesson", { title })}
+          aria-label={t("player.openLesson", { text, title })}
           onPress={() => openLesson(lesson)}
           style={styles.texts}
         >
           <Text variant="label" color={colors.onPlayer} numberOfLines={1}>
-            {isChinese ? sentence.zh : sentence.en}
+            {text}
           </Text>
           <Text variant="caption" color={colors.onPlayer} numberOfLines={1}>
             {title}

@@ -26,7 +26,6 @@ export function SettingButton({ name, value, caption, onPress, children }: Props
       onPress={onPress}
       style={styles.button}
     >
-      {children}
       <Text
         variant="tag"
         color={colors.onPlayer}
@@ -35,12 +34,15 @@ export function SettingButton({ name, value, caption, onPress, children }: Props
       >
         {caption}
       </Text>
+      {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   button: {
+    // The caption precedes the value in reading order, as it does in the label (WCAG 2.5.3).
+    flexDirection: "column-reverse",
     flexBasis: 88,
     flexShrink: 1,
     minWidth: MIN_TOUCH_TARGET,

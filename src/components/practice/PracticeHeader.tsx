@@ -55,5 +55,5 @@ export function PracticeHeader({
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", paddingLeft: spacing.xs },
   bar: { flex: 1, marginHorizontal: spacing.xs },
-  count: { minWidth: 62, textAlign: "right" },
+  count: { minWidth: 62, paddingLeft: spacing.xs, textAlign: "right" },
 });

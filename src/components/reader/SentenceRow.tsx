@@ -61,6 +61,12 @@ export const SentenceRow = memo(function SentenceRow({
     else onPlay(sentence.id);
   }
 
+  function getEnglishLabel(): string {
+    if (concealment !== "initials") return isEnglishVisible ? sentence.en : "";
+    const tokens = book.getTokens(sentence.id).filter(isWordToken);
+    return tokens.map(({ surface }) => surface.charAt(0)).join(" ");
+  }
+
   function getHint(): string {
     if (concealment) return t("reader.revealHint");
     if (!sentence.speakerId) return t("reader.sentenceHint");
@@ -72,7 +78,7 @@ export const SentenceRow = memo(function SentenceRow({
       <View
         accessible
         role="button"
-        aria-label={[isEnglishVisible && sentence.en, readingMode !== "en" && sentence.zh]
+        aria-label={[getEnglishLabel(), readingMode !== "en" && sentence.zh]
           .filter(Boolean)
           .join(" ")}
         aria-current={isCurrent}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
 
 import { IconButton } from "./IconButton";
@@ -31,11 +32,21 @@ export function NavigationHeader({ title, subtitle, children }: Props) {
         onPress={navigation.goBack}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant={isCompact ? "label" : "heading"} numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={isCompact ? "label" : "heading"}
+          numberOfLines={2}
+          maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" isSecondary numberOfLines={1}>
+          <Text
+            variant="caption"
+            isSecondary
+            numberOfLines={1}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

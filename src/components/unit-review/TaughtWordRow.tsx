@@ -27,7 +27,7 @@ export function TaughtWordRow({ word, form, formColor, onLookUp }: Props) {
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${word.text}, ${t(`word.forms.${form.label}`)} ${form.text}, ${meaning}`}
+        aria-label={`${word.text}, ${form.text} /${form.phonetic}/, ${meaning}, ${t(`word.forms.${form.label}`)}`}
         onPress={() => onLookUp({ wordId: word.id, formIndex: word.forms.indexOf(form) })}
         style={styles.target}
       >

@@ -36,7 +36,7 @@ export function UnitReviewLink({ unit }: Props) {
 
   return (
     <Touchable
-      aria-label={[title, t("common.unit", { number: unit.number }), detail].join(", ")}
+      aria-label={[title, detail, t("common.unit", { number: unit.number })].join(", ")}
       onPress={openUnitReview}
       style={[styles.row, { backgroundColor: soft }]}
     >

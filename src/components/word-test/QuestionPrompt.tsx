@@ -80,7 +80,7 @@ function PhoneticButton({ word }: { word: Word }) {
   const { play } = useWordPlayer();
   return (
     <Touchable
-      aria-label={t("word.pronounce", { text: word.text })}
+      aria-label={t("word.pronounce", { text: `${word.text} /${word.phonetic}/` })}
       onPress={() => void play(word.audioKey)}
       style={styles.detail}
     >

@@ -39,7 +39,7 @@ export const en = {
   playModeDescriptions: {
     single: "Stops after the sentence",
     singleLoop: "Repeats the sentence",
-    full: "Plays to the end of the lesson",
+    full: "Plays to the lesson's end",
     fullLoop: "Starts again when the lesson ends",
     bookLoop: "Goes on to the next lesson",
   },

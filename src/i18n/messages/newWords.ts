@@ -27,7 +27,7 @@ export const zh: Translation<typeof en> = {
   summary: "{{wordCount}} · {{unmasteredCount}} 个还不熟",
   summaryAllMastered: "{{wordCount}} · 全都掌握了",
   emptyTitle: "还没有生词",
-  emptyMessage: "在课文里长按任意单词，就能加入生词本。",
+  emptyMessage: "长按课文里的单词，就能加进来。",
   wordTest: "单词测试",
   wordTestDescription: "10 道选择题",
   spelling: "拼写练习",

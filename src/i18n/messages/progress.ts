@@ -63,5 +63,5 @@ export const zh: Translation<typeof en> = {
   clozeScore: "完形 {{score}} 分",
   notPractised: "还没练过",
   noNewWordsTitle: "还没有生词",
-  noNewWordsMessage: "读课文时加入生词，就能在这里看到每个词的掌握程度。",
+  noNewWordsMessage: "加入生词，就能看到掌握度。",
 };

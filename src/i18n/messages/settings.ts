@@ -36,7 +36,7 @@ export const zh: Translation<typeof en> = {
   resetProgress: "重置学习进度",
   resetTitle: "要重置学习进度吗？",
   resetMessage:
-    "课文进度、学习时间和测试记录会被删除，不能恢复。\n\n生词及其掌握程度、收藏、设置、已下载的音频和购买记录都会保留。",
+    "课文进度、学习时间和测试记录会被删除，不能恢复。\n\n生词和掌握度、收藏、设置、下载和购买记录都会保留。",
   confirmReset: "重置",
   progressReset: "学习进度已重置。",
 };

@@ -72,7 +72,7 @@ export const zh: Translation<typeof en> = {
     },
     unavailable: {
       title: "应用商店暂不可用",
-      message: "现在还不能购买，免费课文可以照常学习。",
+      message: "暂时不能购买，免费课文照常学。",
     },
     nothingToRestore: {
       title: "没有找到购买记录",
@@ -84,7 +84,7 @@ export const zh: Translation<typeof en> = {
     },
   },
   successTitle: "全书已解锁",
-  successMessage: "{{count}} 篇课文都可以学了，广告也没有了。",
+  successMessage: "{{count}} 篇课文都能学，也没有广告。",
   startLearning: "开始学习",
   restored: "已恢复购买。",
 };

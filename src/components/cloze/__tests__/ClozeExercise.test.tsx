@@ -103,7 +103,7 @@ test("marks each blank and shows the right word", async () => {
   await submitBlanks(blanks);
 
   expect(getBlank(1)).toHaveAccessibleName(
-    new RegExp(`, wrong\\. The answer is ${blanks[0].token.surface}\\.`),
+    new RegExp(`, wrong\\. Your choice and the answer: \\S+, ${blanks[0].token.surface}\\.`),
   );
   expect(getBlank(2)).toHaveAccessibleName(/, right\./);
 });

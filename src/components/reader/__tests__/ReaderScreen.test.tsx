@@ -101,8 +101,8 @@ describe("recitation", () => {
     await pressButton(/^Recite/);
   });
 
-  test("keeps the English out of a row's text and label", () => {
-    expect(getRow(sentences[0])).toHaveAccessibleName(sentences[0].zh);
+  test("has only the initials in a row's text and label", () => {
+    expect(getRow(sentences[0])).toHaveAccessibleName(`T a l o l m o t o c d ${sentences[0].zh}`);
     expect(screen.queryByText("classroom")).toBeNull();
   });
 
@@ -110,7 +110,7 @@ describe("recitation", () => {
     await runRowAction(sentences[0], "activate");
 
     expect(screen.getByText("classroom")).toBeOnTheScreen();
-    expect(getRow(sentences[1])).toHaveAccessibleName(sentences[1].zh);
+    expect(getRow(sentences[1])).toHaveAccessibleName(`E c p i m h W f ${sentences[1].zh}`);
   });
 
   test("conceals revealed sentences again on request", async () => {

@@ -7,14 +7,14 @@ const findButton = (name) => screen.findByRole("button", { name });
 
 async function openUnitReview() {
   const { user, services } = await renderApp();
-  await user.press(await findButton(/^Revision and dictation, Unit 1/));
+  await user.press(await findButton(/^Revision and dictation, .*Unit 1/));
   return { user, services };
 }
 
 test("opens the popup from a key word", async () => {
   const { user } = await openUnitReview();
 
-  await user.press(await findButton(/^heavy, comparative heavier/));
+  await user.press(await findButton(/^heavy, heavier/));
 
   expect(await findButton("Add to New Words")).toBeOnTheScreen();
 });
@@ -39,7 +39,7 @@ test("opens a dictation of the unit", async () => {
 test("opens Unlock from a locked unit", async () => {
   const { user } = await renderApp();
 
-  await user.press(await findButton("Revision and dictation, Unit 2, Locked"));
+  await user.press(await findButton("Revision and dictation, Locked, Unit 2"));
 
   expect(await screen.findByRole("heading", { name: "Unlock the whole book" })).toBeOnTheScreen();
 });
