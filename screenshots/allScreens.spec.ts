@@ -6,7 +6,7 @@ import { test } from "../e2e/support/fixtures";
 import { STATE_SEQUENCES } from "../e2e/support/screenStates";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../artifacts/screens");
-const LAYOUT_DELAY_MS = 400;
+const LAYOUT_DELAY_MS = 500;
 // The steps of the next state run at the last size.
 const VIEWPORTS = [
   { width: 320, height: 568 },

@@ -38,9 +38,12 @@ export function createAppDriver({ page, language, apiUrl, openApp }: Options) {
     await tapButton(`${text} /`);
   }
 
+  /** A sheet ignores Escape until it has been measured. */
   async function closeSheet() {
-    await page.keyboard.press("Escape");
-    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(async () => {
+      await page.keyboard.press("Escape");
+      await expect(page.getByRole("dialog")).toBeHidden({ timeout: 2000 });
+    }).toPass();
   }
 
   /** Chooses the first option of a test question, and returns whether it was correct. */
@@ -68,9 +71,12 @@ export function createAppDriver({ page, language, apiUrl, openApp }: Options) {
     fillBlank,
     getNextButton,
     tapRadio: (name: string) => getControl("radio", name).tap(),
-    goBack: () => tapButton(t("common.back")),
-    waitForText: (text: string) =>
-      page.getByText(text).filter({ visible: true }).first().waitFor(),
+    goBack: () =>
+      page
+        .getByRole("button", { name: t("common.back"), exact: true })
+        .last()
+        .tap(),
+    waitForText: (text: string) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     passParentalGate: () => passParentalGate(page, language),
 
     async open(parameters?: Record<string, string>) {

@@ -1,4 +1,3 @@
-import book from "../../../src/data/generated/book.json";
 import type { QuestionType } from "../../../src/domain/content";
 import type { AppDriver } from "../appDriver";
 import type { StateSequence } from "../screenStates";
@@ -107,14 +106,16 @@ export const PRACTICE_STATES: Record<string, StateSequence> = {
   dictation: {
     "unit-revision": async (app) => {
       await app.open();
-      await app.page.getByRole("button", { name: app.t("unitReview.link") }).first().tap();
+      await app.page
+        .getByRole("button", { name: app.t("unitReview.link") })
+        .first()
+        .tap();
     },
     "dictation-setup": (app) => app.tapButton(app.t("dictation.title")),
     "dictation-reading": (app) =>
       app.page.getByRole("button", { name: /^(Start Unit 1|开始听写)/ }).tap(),
     "dictation-finished": async (app) => {
-      for (const _keyWord of book.units[0]!.keyWords) {
-        if (await app.getButton(app.t("dictation.showAnswers")).isVisible()) return;
+      while (!(await app.getButton(app.t("dictation.showAnswers")).isVisible())) {
         await app.tapButton(app.t("dictation.next"));
       }
     },
