@@ -83,6 +83,7 @@ export function createLessonDownloader(dependencies: Dependencies) {
   async function joinTask(lessonId: string, signal?: AbortSignal): Promise<void> {
     const runningTask = tasksByLessonId.get(lessonId);
     if (runningTask?.controller.signal.aborted) await runningTask.promise;
+    if (signal?.aborted) return;
 
     const task = tasksByLessonId.get(lessonId) ?? startTask(lessonId);
     const leaveTask = () => {

@@ -90,3 +90,14 @@ test("can start again straight after cancelling", async () => {
 
   expect(app.settingsStore.getState().audioCache).toEqual({ a: 1, c: 1, d: 1 });
 });
+
+test("starts no download when cancelled again before the first abort has settled", async () => {
+  const app = await startHeldBulkDownload();
+
+  app.downloads.cancelDownloadAll();
+  void app.downloads.downloadAll();
+  app.downloads.cancelDownloadAll();
+  await app.flush();
+
+  expect(app.getDownload("a")).toEqual({ status: "missing" });
+});
