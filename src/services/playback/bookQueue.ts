@@ -48,7 +48,7 @@ export function createBookQueue(dependencies: Dependencies) {
   function startExtension(clips: Clip[]): Extension {
     const promise = loadNextClips(clips).then((nextClips) => {
       if (extension?.promise !== promise || playlist.getClips() !== clips) return;
-      if (nextClips) return playlist.append(nextClips);
+      if (nextClips) return playlist.appendClips(nextClips);
       extension.isBookQueued = true;
       dependencies.onBookQueued();
     });

@@ -117,30 +117,30 @@ export function createClipPlaylist({ createAudioPlaylist, getMonotonicTime }: De
     const clip = clips[cursor.index];
     const wasPlaying = cursor.isPlaying;
     native.discard();
-    replace([]);
+    replaceClips([]);
     if (clip) listener?.onError({ clip, wasPlaying });
   }
 
-  function append(addedClips: Clip[]): void {
+  function appendClips(addedClips: Clip[]): void {
     clips = [...clips, ...addedClips];
     native.append(addedClips.map((clip) => clip.uri));
   }
 
-  function replace(newClips: Clip[]): void {
+  function replaceClips(newClips: Clip[]): void {
     native.clear();
     clips = [];
     markPaused({ index: 0, positionMs: 0 });
-    if (newClips.length > 0) append(newClips);
+    if (newClips.length > 0) appendClips(newClips);
   }
 
-  function play(): void {
+  function startPlayback(): void {
     native.play();
     updateCursor({ isPlaying: true });
     watchdog.stop();
     watchdog.start();
   }
 
-  function pause(): void {
+  function pausePlayback(): void {
     if (clips.length > 0) native.pause();
     markPaused();
   }
@@ -153,23 +153,23 @@ export function createClipPlaylist({ createAudioPlaylist, getMonotonicTime }: De
 
   return {
     setListener: (nextListener: PlaylistListener) => void (listener = nextListener),
-    /** A new array after each `replace` and `append`. */
+    /** A new array after each `replaceClips` and `appendClips`. */
     getClips: () => clips,
     getPosition,
     /** Leaves the playlist paused at its first clip. */
-    replace,
-    append,
-    play,
-    pause,
+    replaceClips,
+    appendClips,
+    startPlayback,
+    pausePlayback,
 
     playClip(clip: Clip): void {
       moveTo(clip);
-      play();
+      startPlayback();
     },
 
     /** Pauses first, because on Android a skip after the last clip starts playback. */
     cueClip(clip: Clip): void {
-      pause();
+      pausePlayback();
       moveTo(clip);
     },
 

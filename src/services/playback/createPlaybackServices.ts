@@ -63,7 +63,7 @@ export function createPlaybackServices(dependencies: Dependencies) {
   );
   dependencies.downloads.addDeletionListener(async (lessonId) => {
     const isQueued = playlist.getClips().some((clip) => clip.sentence.lessonId === lessonId);
-    if (isQueued || playerStore.getState().lessonId === lessonId) transport.stop();
+    if (isQueued || playerStore.getState().lessonId === lessonId) transport.stopPlayback();
     await clipCache.deleteClips(lessonId);
   });
   configureAudioMode(device);
@@ -78,7 +78,7 @@ export function createPlaybackServices(dependencies: Dependencies) {
       book,
       playerStore,
       createAudioPlayer: device.createAudioPlayer,
-      pauseLesson: transport.pause,
+      pauseLesson: transport.pausePlayback,
     }),
   };
 }

@@ -61,14 +61,14 @@ export function createLessonPlayer(dependencies: Dependencies) {
     void transport.openSentence(sentence, { shouldPlay: true });
   }
 
-  function resume(): void {
+  function resumeLesson(): void {
     transport.setPlayModeOverride(null);
-    transport.resume();
+    transport.resumePlayback();
   }
 
-  function pause(): void {
+  function pauseLesson(): void {
     isPausedTemporarily = false;
-    transport.pause();
+    transport.pausePlayback();
   }
 
   function playNext(): void {
@@ -115,13 +115,13 @@ export function createLessonPlayer(dependencies: Dependencies) {
       if (playerStore.getState().lessonId !== lessonId) {
         startSentence(getResumeSentenceId(book.getLesson(lessonId), lastSentenceId));
       } else if (!isActive()) {
-        resume();
+        resumeLesson();
       }
     },
 
-    toggle: () => (isActive() ? pause() : resume()),
-    pause,
-    stop: transport.stop,
+    toggle: () => (isActive() ? pauseLesson() : resumeLesson()),
+    pause: pauseLesson,
+    stop: transport.stopPlayback,
     playNext,
 
     playPrevious(): void {
@@ -131,19 +131,19 @@ export function createLessonPlayer(dependencies: Dependencies) {
 
     /** Pauses, and leaves the headphone buttons nothing to play. Play restarts the sentence. */
     unloadLesson(): void {
-      pause();
+      pauseLesson();
       transport.clearPlaylist();
     },
 
     pauseTemporarily(): void {
       if (!isActive()) return;
-      transport.pause();
+      transport.pausePlayback();
       isPausedTemporarily = true;
     },
 
     /** Resumes only if `pauseTemporarily` paused, and no other command has followed. */
     endTemporaryPause(): void {
-      if (isPausedTemporarily) transport.resume();
+      if (isPausedTemporarily) transport.resumePlayback();
     },
 
     /** Downloads and cuts the lesson, so that a tap plays at once. Never disturbs playback. */

@@ -70,7 +70,7 @@ export function createPlaylistListener(dependencies: Dependencies): PlaylistList
   function followPause({ clip, exit, isSkipWhilePaused }: PlaylistUpdate): void {
     const { status } = playerStore.getState();
     if (status === "idle") return;
-    if (isSkipWhilePaused) transport.resume();
+    if (isSkipWhilePaused) transport.resumePlayback();
     else if (status === "playing" || exit) transport.publishState(clip.sentence, "paused");
   }
 

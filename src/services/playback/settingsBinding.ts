@@ -21,7 +21,7 @@ export function bindSettings({ transport, playlist, playerStore, settingsStore }
   // `unlocked` returns to false when saving a purchase fails.
   function applyAccess(): void {
     const { lessonId } = playerStore.getState();
-    if (lessonId === null || transport.isLocked(lessonId)) transport.stop();
+    if (lessonId === null || transport.isLocked(lessonId)) transport.stopPlayback();
     else if (settingsStore.getState().playMode === "bookLoop") transport.rebuildPlaylist();
   }
 

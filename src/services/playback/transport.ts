@@ -75,7 +75,7 @@ export function createTransport(dependencies: Dependencies) {
     const isReusable =
       playlist.getClips()[0] === clips[0] && countQueuedLessons() <= maxLessonCount;
     bookQueue.reset();
-    if (!isReusable) playlist.replace(clips);
+    if (!isReusable) playlist.replaceClips(clips);
     applyPlayMode();
   }
 
@@ -90,7 +90,7 @@ export function createTransport(dependencies: Dependencies) {
   /** Empties the playlist and shows `sentence`. `isCurrent` turns false with the next request. */
   function awaitAudio(sentence: Sentence, { shouldPlay }: { shouldPlay: boolean }) {
     const ownRequestId = ++requestId;
-    playlist.replace([]);
+    playlist.replaceClips([]);
     publishState(sentence, shouldPlay ? "loading" : "paused");
     return { isCurrent: () => ownRequestId === requestId };
   }
@@ -158,20 +158,20 @@ export function createTransport(dependencies: Dependencies) {
     return status === "ended" ? book.getSentences(sentence.lessonId)[0] : sentence;
   }
 
-  function resume(): void {
+  function resumePlayback(): void {
     const sentence = findResumeSentence();
     if (!sentence) return;
     const position = playlist.getPosition();
     if (!position) return void openSentence(sentence, { shouldPlay: true });
     const { clip, positionMs } = position;
     if (getPlayMode() === "single" && positionMs >= clip.layout.stopMs) return playClip(clip);
-    playlist.play();
+    playlist.startPlayback();
     publishState(sentence, "playing");
   }
 
-  function pause(): void {
+  function pausePlayback(): void {
     if (!isPlayingOrLoading(getStatus())) return;
-    playlist.pause();
+    playlist.pausePlayback();
     const sentence = findResumeSentence();
     if (sentence) publishState(sentence, "paused");
   }
@@ -180,17 +180,17 @@ export function createTransport(dependencies: Dependencies) {
   function rebuildPlaylist(): void {
     const sentence = findResumeSentence();
     const shouldPlay = isPlayingOrLoading(getStatus());
-    playlist.replace([]);
+    playlist.replaceClips([]);
     if (sentence) void openSentence(sentence, { shouldPlay });
   }
 
   /** Abandons a pending request too, which would otherwise fill the playlist again. */
   function clearPlaylist(): void {
     requestId += 1;
-    playlist.replace([]);
+    playlist.replaceClips([]);
   }
 
-  function stop(): void {
+  function stopPlayback(): void {
     clearPlaylist();
     playerStore.setState({ status: "idle", lessonId: null, sentenceId: null, sleepTimer: null });
   }
@@ -218,8 +218,8 @@ export function createTransport(dependencies: Dependencies) {
     endLesson,
     playNextLesson,
     reportSkippedLesson,
-    resume,
-    pause,
-    stop,
+    resumePlayback,
+    pausePlayback,
+    stopPlayback,
   };
 }
