@@ -9,10 +9,14 @@ export async function holdTouch(target: Locator, durationMs: number): Promise<vo
   await touch.end();
 }
 
-export async function swipeLeft(target: Locator, distance: number): Promise<void> {
+export function swipeLeft(target: Locator, distance: number): Promise<void> {
+  return swipe(target, { x: -distance, y: 0 });
+}
+
+export async function swipe(target: Locator, offset: { x: number; y: number }): Promise<void> {
   const touch = await startTouch(target);
   for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
-    await touch.moveTo((-distance * step) / SWIPE_STEP_COUNT);
+    await touch.moveTo((offset.x * step) / SWIPE_STEP_COUNT, (offset.y * step) / SWIPE_STEP_COUNT);
   }
   await touch.end();
 }
@@ -28,10 +32,10 @@ async function startTouch(target: Locator) {
 
   await session.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [{ x, y }] });
   return {
-    moveTo: (offsetX: number) =>
+    moveTo: (offsetX: number, offsetY: number) =>
       session.send("Input.dispatchTouchEvent", {
         type: "touchMove",
-        touchPoints: [{ x: x + offsetX, y }],
+        touchPoints: [{ x: x + offsetX, y: y + offsetY }],
       }),
     end: () => session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] }),
   };
