@@ -24,6 +24,18 @@ const releaseZone = {
   message: "The release build must work without this directory.",
 };
 
+/** Metro bundles every module that a package's index re-exports. See docs/performance.md. */
+const OVERSIZED_IMPORTS = [
+  { name: "date-fns", message: 'Import one function: "date-fns/format".' },
+  { name: "es-toolkit", message: 'Import one function: "es-toolkit/array/uniq".' },
+  {
+    name: "lucide-react-native",
+    allowTypeImports: true,
+    message: 'Import one icon: "lucide-react-native/icons/star".',
+  },
+  ...["zod", "zod/mini"].map((name) => ({ name, message: 'The app validates with "valibot".' })),
+];
+
 module.exports = defineConfig([
   globalIgnores([
     "server/",
@@ -59,18 +71,7 @@ module.exports = defineConfig([
   },
   {
     files: ["src/**"],
-    rules: {
-      // Metro bundles every module that a package's index re-exports.
-      "no-restricted-imports": [
-        "error",
-        { name: "date-fns", message: 'Import one function: "date-fns/format".' },
-        {
-          name: "lucide-react-native",
-          allowTypeImports: true,
-          message: 'Import one icon: "lucide-react-native/icons/star".',
-        },
-      ],
-    },
+    rules: { "no-restricted-imports": ["error", { paths: OVERSIZED_IMPORTS }] },
   },
   {
     files: ["src/domain/*.ts", "src/domain/*/*.ts"],
@@ -79,7 +80,7 @@ module.exports = defineConfig([
       "no-restricted-imports": [
         "error",
         {
-          paths: [{ name: "date-fns", message: 'Import one function: "date-fns/format".' }],
+          paths: OVERSIZED_IMPORTS,
           patterns: [{ regex: "^(react|expo)", message: "The domain holds pure functions only." }],
         },
       ],

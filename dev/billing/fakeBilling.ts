@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit";
+import { delay } from "es-toolkit/promise/delay";
 
 import type { BillingResult, BillingService } from "@/src/services/billing/billingService";
 import type { KeyValueStorage } from "@/src/storage/settingsRepository";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 
 import { FRAME_DURATION_MS } from "./audioFormat";
 import { isWordToken, type Sentence, type Token } from "./content";

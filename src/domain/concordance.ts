@@ -1,4 +1,5 @@
-import { uniq, uniqBy } from "es-toolkit";
+import { uniq } from "es-toolkit/array/uniq";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import { indexGroupsBy } from "./collections";
 import { isWordToken, type Token, type WordToken } from "./content";

@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { once } from "es-toolkit/function/once";
 
 import type { Book } from "./book";
 import { createConcordance } from "./concordance";

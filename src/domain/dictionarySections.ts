@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 
 import type { Book } from "./book";
 import { indexGroupsBy } from "./collections";

@@ -1,4 +1,5 @@
-import { intersection, maxBy } from "es-toolkit";
+import { intersection } from "es-toolkit/array/intersection";
+import { maxBy } from "es-toolkit/array/maxBy";
 
 import type { Lesson } from "./content";
 import { isLessonLocked } from "./lessonAccess";

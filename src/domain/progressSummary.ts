@@ -1,4 +1,5 @@
-import { sumBy, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit/array/uniq";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import { indexGroupsBy } from "./collections";
 import type { Lesson } from "./content";

@@ -1,7 +1,8 @@
 import { addDays } from "date-fns/addDays";
 import { startOfDay } from "date-fns/startOfDay";
 import { subDays } from "date-fns/subDays";
-import { range, sumBy } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 import type { StudySession } from "./records";
 

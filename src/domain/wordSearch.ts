@@ -1,4 +1,6 @@
-import { compact, uniq, uniqBy } from "es-toolkit";
+import { compact } from "es-toolkit/array/compact";
+import { uniq } from "es-toolkit/array/uniq";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import { getSenses, type Word } from "./content";
 import type { WordLookup } from "./wordLookup";

@@ -1,4 +1,4 @@
-import { sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit/math/sumBy";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 

@@ -1,4 +1,4 @@
-import { mapValues } from "es-toolkit";
+import { mapValues } from "es-toolkit/object/mapValues";
 import { createInstance, type i18n as I18n } from "i18next";
 
 import type { LanguageSetting } from "@/src/domain/settings";

@@ -1,5 +1,5 @@
 import { eq } from "drizzle-orm";
-import { union } from "es-toolkit";
+import { union } from "es-toolkit/array/union";
 
 import type { LessonProgress } from "@/src/domain/records";
 

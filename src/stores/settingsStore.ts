@@ -1,4 +1,4 @@
-import { pickBy } from "es-toolkit";
+import { pickBy } from "es-toolkit/object/pickBy";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Settings } from "@/src/domain/settings";

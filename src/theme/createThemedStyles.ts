@@ -1,4 +1,4 @@
-import { memoize } from "es-toolkit";
+import { memoize } from "es-toolkit/function/memoize";
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from "react-native";
 
 import type { Colors } from "./colors";

@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit";
+import { sum } from "es-toolkit/math/sum";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import {

@@ -1,4 +1,4 @@
-import { xor } from "es-toolkit";
+import { xor } from "es-toolkit/array/xor";
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import Play from "lucide-react-native/icons/play";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit";
+import { omit } from "es-toolkit/object/omit";
 import CircleX from "lucide-react-native/icons/circle-x";
 import Search from "lucide-react-native/icons/search";
 import { useRef } from "react";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { partition } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
 import { Fragment, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";

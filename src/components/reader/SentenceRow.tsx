@@ -1,4 +1,4 @@
-import { uniqBy } from "es-toolkit";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type AccessibilityActionEvent } from "react-native";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit";
+import { clamp } from "es-toolkit/math/clamp";
 import { useWindowDimensions, View } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";

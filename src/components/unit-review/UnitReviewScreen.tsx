@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";

@@ -1,4 +1,5 @@
-import { partition, uniqBy } from "es-toolkit";
+import { partition } from "es-toolkit/array/partition";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 
 import type { Book } from "../book";
 import { getSenses, isWordToken, type Sense, type Sentence, type WordToken } from "../content";

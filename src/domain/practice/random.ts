@@ -1,4 +1,5 @@
-import { sortBy, sumBy } from "es-toolkit";
+import { sortBy } from "es-toolkit/array/sortBy";
+import { sumBy } from "es-toolkit/math/sumBy";
 
 /** Returns a number in [0, 1). */
 export type RandomSource = () => number;

@@ -1,4 +1,4 @@
-import { minBy } from "es-toolkit";
+import { minBy } from "es-toolkit/array/minBy";
 
 import type { Book } from "../book";
 import type { QuestionItem } from "../content";

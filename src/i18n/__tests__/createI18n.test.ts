@@ -1,4 +1,4 @@
-import { flattenObject } from "es-toolkit";
+import { flattenObject } from "es-toolkit/object/flattenObject";
 
 import { resolveLanguage } from "../createI18n";
 import { messageTables } from "../resources";

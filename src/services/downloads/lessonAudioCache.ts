@@ -1,4 +1,4 @@
-import { omit } from "es-toolkit";
+import { omit } from "es-toolkit/object/omit";
 
 import type { AudioVersion } from "@/src/domain/audioVersion";
 import type { Lesson } from "@/src/domain/content";

@@ -1,4 +1,4 @@
-import { once } from "es-toolkit";
+import { once } from "es-toolkit/function/once";
 
 import { buildAudioClip, getClipByteLength } from "@/src/domain/audioClip";
 import type { Book } from "@/src/domain/book";

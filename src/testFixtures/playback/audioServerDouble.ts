@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-import { memoize } from "es-toolkit";
+import { memoize } from "es-toolkit/function/memoize";
 
 import { createSilentAudio } from "@/src/domain/audioClip";
 import { FRAME_BYTE_LENGTH, FRAME_DURATION_MS } from "@/src/domain/audioFormat";

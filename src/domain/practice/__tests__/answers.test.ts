@@ -1,4 +1,4 @@
-import { range } from "es-toolkit";
+import { range } from "es-toolkit/math/range";
 
 import { computeScore, summarizeAnswers } from "../answers";
 import { getGrade } from "../grade";

@@ -1,4 +1,6 @@
-import { difference, range, uniq } from "es-toolkit";
+import { difference } from "es-toolkit/array/difference";
+import { uniq } from "es-toolkit/array/uniq";
+import { range } from "es-toolkit/math/range";
 
 import { getBundledBookSource } from "@/src/data/bundledBook";
 import { createBook } from "@/src/domain/book";

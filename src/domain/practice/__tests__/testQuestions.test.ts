@@ -1,4 +1,6 @@
-import { countBy, range, uniq } from "es-toolkit";
+import { countBy } from "es-toolkit/array/countBy";
+import { uniq } from "es-toolkit/array/uniq";
+import { range } from "es-toolkit/math/range";
 
 import { getBundledBookSource } from "@/src/data/bundledBook";
 import { createBook } from "@/src/domain/book";

@@ -1,4 +1,7 @@
-import { countBy, mean, range, uniq } from "es-toolkit";
+import { countBy } from "es-toolkit/array/countBy";
+import { uniq } from "es-toolkit/array/uniq";
+import { mean } from "es-toolkit/math/mean";
+import { range } from "es-toolkit/math/range";
 
 import { createSeededRandom } from "@/src/testFixtures/seededRandom";
 
