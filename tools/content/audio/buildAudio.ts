@@ -38,6 +38,7 @@ type BuildContext = {
   stageFile: (targetPath: string) => string;
   onProgress: AudioBuildOptions["onProgress"];
   problems: AudioProblem[];
+  warnings: AudioProblem[];
 };
 
 /** Builds the audio whose source has changed, and writes nothing outside `stagingDirectory`. */
@@ -55,7 +56,8 @@ export async function buildAudio(
     stagedFiles.push({ stagedPath, targetPath });
     return stagedPath;
   };
-  const context = { stageFile, onProgress, problems };
+  const warnings: AudioProblem[] = [];
+  const context = { stageFile, onProgress, problems, warnings };
   const lessons = await buildLessons(plan, context);
   // After a failure nothing is kept, so only the clips that can add a problem are worth building.
   const clips = await buildClips(
@@ -70,7 +72,7 @@ export async function buildAudio(
   await stageManifest(LESSON_MANIFEST_NAME, formatLessonManifest({ lessons, retiredVersions }));
   await stageManifest(CLIP_MANIFEST_NAME, formatClipManifest({ clips }));
   const { obsoletePaths } = plan;
-  return { isValid: true, audio: { lessons, clips }, stagedFiles, obsoletePaths };
+  return { isValid: true, audio: { lessons, clips }, stagedFiles, obsoletePaths, warnings };
 }
 
 async function validateRecordings({ lessons, clips }: AudioPlan): Promise<AudioProblem[]> {
@@ -94,8 +96,9 @@ async function buildLessons(plan: AudioPlan, context: BuildContext): Promise<Les
   let doneCount = 0;
   const records = await mapConcurrently(plan.lessons, async (lesson) => {
     if (lesson.currentRecord) return { ...lesson.currentRecord, id: lesson.id };
-    const { segments, problems } = await getLessonSpeech(lesson);
+    const { segments, problems, warnings } = await getLessonSpeech(lesson);
     context.problems.push(...problems);
+    context.warnings.push(...warnings);
     context.onProgress({ stage: "lessons", doneCount: ++doneCount, totalCount });
     if (problems.length > 0) return null;
     return buildLesson(

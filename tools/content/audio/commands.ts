@@ -7,8 +7,7 @@ import { chunk, zip } from "es-toolkit";
 import { BYTES_PER_MS } from "@/src/domain/audioFormat";
 
 import { alignRecording } from "./alignment/alignRecording";
-import { describeProblems } from "./alignment/describeProblems";
-import { formatTime } from "./alignment/formatTime";
+import { describeIgnoredRange, describeProblems } from "./alignment/describeProblems";
 import { readTranscript } from "./alignment/readTranscript";
 import type { Alignment } from "./alignment/types";
 import { readLessonManifest } from "./manifests";
@@ -41,11 +40,8 @@ export async function runAlign(
     process.exitCode = 1;
     return;
   }
-  for (const { startMs, endMs } of alignment.ignoredRanges) {
-    console.error(
-      `note: sound from ${formatTime(startMs)} to ${formatTime(endMs)} is not in the transcript, and was ignored`,
-    );
-  }
+  for (const range of alignment.ignoredRanges)
+    console.error(`note: ${describeIgnoredRange(range)}`);
   const output = zip(texts, alignment.sentences).map(([en, aligned]) => ({
     en,
     ...aligned?.speech,

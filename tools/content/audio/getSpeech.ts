@@ -2,7 +2,7 @@ import { compact, partition, zip } from "es-toolkit";
 
 import { getRequiredAt } from "../collections";
 import { alignRecording } from "./alignment/alignRecording";
-import { describeProblems } from "./alignment/describeProblems";
+import { describeIgnoredRange, describeProblems } from "./alignment/describeProblems";
 import { trimRecording } from "./alignment/trimRecording";
 import type { PlannedClip, PlannedLesson } from "./planAudio";
 import { decodeFile, decodeFiles } from "./signal/ffmpeg";
@@ -16,8 +16,9 @@ type Speech<TSegment> = { segments: TSegment[]; problems: AudioProblem[] };
 export async function getLessonSpeech({
   sentences,
   recording,
-}: PlannedLesson): Promise<Speech<SpeechSegment>> {
-  if (!recording) return { segments: await synthesizeSpeech(sentences), problems: [] };
+}: PlannedLesson): Promise<Speech<SpeechSegment> & { warnings: AudioProblem[] }> {
+  if (!recording)
+    return { segments: await synthesizeSpeech(sentences), problems: [], warnings: [] };
   const samples = await decodeFile(recording.path);
   const alignment = await alignRecording(samples, sentences);
   const texts = sentences.map(({ text }) => text);
@@ -27,6 +28,11 @@ export async function getLessonSpeech({
       file: "sentences.csv",
       row: getRequiredAt(sentences, sentenceIndex).row,
       message: `cannot align ${recording.file}, ${message}`,
+    })),
+    warnings: alignment.ignoredRanges.map((range) => ({
+      file: recording.file,
+      row: null,
+      message: describeIgnoredRange(range),
     })),
   };
 }

@@ -111,6 +111,12 @@ export type AudioFailure = { isValid: false; problems: AudioProblem[] };
 
 export type AudioBuildResult =
   | AudioFailure
-  | { isValid: true; audio: BookAudio; stagedFiles: StagedFile[]; obsoletePaths: string[] };
+  | {
+      isValid: true;
+      audio: BookAudio;
+      stagedFiles: StagedFile[];
+      obsoletePaths: string[];
+      warnings: AudioProblem[];
+    };
 
 export type AudioReadResult = AudioFailure | { isValid: true; audio: BookAudio };

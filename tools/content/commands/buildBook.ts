@@ -49,6 +49,7 @@ export async function buildBook(
       diagnostics.addErrors(result.problems);
       return null;
     }
+    for (const warning of result.warnings) diagnostics.addWarning(warning, warning.message);
     const stagedOutput = renderOutput(book, plan, result.audio, options)
       .filter((file) => findStaleLine(file) !== null)
       .map(({ targetPath, text }) => {

@@ -40,7 +40,13 @@ export async function buildFakeAudio(input, { stagingDirectory }) {
     writeFileSync(stagedPath, text);
     return { stagedPath, targetPath: path.join(input.clipAudioDirectory, `${audioKey}.mp3`) };
   });
-  return { isValid: true, audio: createBookAudio(input), stagedFiles, obsoletePaths: [] };
+  return {
+    isValid: true,
+    audio: createBookAudio(input),
+    stagedFiles,
+    obsoletePaths: [],
+    warnings: [],
+  };
 }
 
 export async function readFakeAudio(input) {

@@ -171,6 +171,15 @@ describe("recordings", () => {
     ]);
   });
 
+  test("speech before the first sentence gives a warning", async () => {
+    const input = createInput();
+    await addRecording(input, "hello.wav", ["Unit one.", ...TEXTS]);
+
+    expect((await buildAndInstall(input)).warnings).toEqual([
+      { file: "recordings/hello.wav", row: null, message: expect.stringContaining("was ignored") },
+    ]);
+  });
+
   test("a retake names the recording and the row of its sentence", async () => {
     const input = createInput();
     await addRecording(input, "hello.wav", [...TEXTS, TEXTS[1]]);

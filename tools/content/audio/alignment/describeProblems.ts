@@ -1,4 +1,5 @@
 import { getRequiredAt } from "../../collections";
+import type { TimeRange } from "../types";
 import { formatTime } from "./formatTime";
 import type { AlignmentProblem } from "./types";
 
@@ -20,4 +21,8 @@ export function describeProblems(
   const { sentenceIndex, message } = getRequiredAt(descriptions, 0);
   const summary = `${problems.length} of ${texts.length} sentences fail, so check that this is the right recording`;
   return [{ sentenceIndex, message: `${message}; ${summary}` }];
+}
+
+export function describeIgnoredRange({ startMs, endMs }: TimeRange): string {
+  return `sound from ${formatTime(startMs)} to ${formatTime(endMs)} is not in the text, and was ignored`;
 }
