@@ -5,20 +5,27 @@ import { useStore } from "zustand";
 
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
+import { usePlayerState } from "@/src/hooks/usePlayer";
 import { useServices } from "@/src/hooks/useServices";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 import { useTheme } from "@/src/theme/useTheme";
 
 const TOAST_DURATION_MS = 5000;
 /** Clears the player, and the tab bar with the mini-player. */
 const BOTTOM_OFFSET = 144;
+/** Clears a small phone's player, or its tab bar alone. */
+const COMPACT_BOTTOM_OFFSET = 92;
 
 export function ToastHost() {
   const { toast, hideToast } = useStore(useServices().toastStore);
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { isCompact } = useLayout();
+  const isPlayerIdle = usePlayerState((state) => state.status === "idle");
+  const bottomOffset = isCompact && isPlayerIdle ? COMPACT_BOTTOM_OFFSET : BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
@@ -32,7 +39,7 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom: insets.bottom + bottomOffset }]}>
       <View role="alert" style={styles.toast}>
         <Text variant="label" color={colors.onInverse} style={styles.message}>
           {message}
