@@ -2,6 +2,7 @@ import path from "node:path";
 
 import { createAppDriver, type AppDriver } from "../e2e/support/appDriver";
 import { expect, test } from "../e2e/support/fixtures";
+import { FREE_LESSONS, listSentences } from "../e2e/support/playbackFixtures";
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -26,8 +27,16 @@ async function studyLesson(app: AppDriver, lessonTitle: string, minutes: number)
   }
 }
 
-async function completeLesson(app: AppDriver) {
+/** Fills each sentence's blank with an option that occurs in the sentence. */
+async function completeLesson(app: AppDriver, lessonTitle: string) {
+  const lesson = FREE_LESSONS.find(({ title }) => title === lessonTitle)!;
+  const options = app.page.getByRole("radiogroup").last().getByRole("radio");
   await app.tapButton(app.t("cloze.title"));
+  for (const sentence of listSentences(lesson)) {
+    const texts = await options.allInnerTexts();
+    const index = texts.findIndex((text) => sentence.en.includes(text));
+    await options.nth(Math.max(index, 0)).tap();
+  }
   await app.finishCloze();
 }
 
@@ -54,7 +63,7 @@ test("README screenshots after a week of use", async ({ page, apiUrl, openApp })
   await restartApp();
   for (const { lessonTitle, minutes } of STUDY_DAYS) {
     await studyLesson(app, lessonTitle, minutes);
-    await completeLesson(app);
+    await completeLesson(app, lessonTitle);
     await app.goBack();
     await page.clock.fastForward(DAY_MS);
     await restartApp();
@@ -71,7 +80,7 @@ test("README screenshots after a week of use", async ({ page, apiUrl, openApp })
   await restartApp();
   await studyLesson(app, "Saturday at the Library", 12);
   await app.tapButton(app.t("reader.dismissHint"));
-  await app.tapButton("Sorry! I was at");
+  await app.tapButton("I called you last Saturday");
   await waitForSpokenWord(app, "Sorry");
   await saveScreenshot("phone-reader");
 

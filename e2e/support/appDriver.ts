@@ -108,6 +108,7 @@ export function createAppDriver({ page, language, apiUrl, openApp }: Options) {
       const submitButton = getButton(t("cloze.submit"));
       while (await submitButton.isDisabled()) await fillBlank();
       await submitButton.tap();
+      await getButton(t("cloze.tryAgain")).waitFor();
     },
 
     /** Answers from the current question on, up to the summary. */

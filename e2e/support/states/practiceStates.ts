@@ -123,6 +123,9 @@ export const PRACTICE_STATES: Record<string, StateSequence> = {
       await app.tapButton(app.t("dictation.showAnswers"));
       await app.page.getByRole("checkbox").nth(1).tap();
     },
-    "dictation-summary": (app) => app.tapButton(app.t("dictation.save")),
+    "dictation-summary": async (app) => {
+      await app.tapButton(app.t("dictation.save"));
+      await app.waitForText(app.t("practice.correctWords"));
+    },
   },
 };
