@@ -7,9 +7,15 @@ import { usePreparedLesson } from "./usePlayer";
 import { useServices } from "./useServices";
 import { useStudyActivity } from "./useStudyTime";
 
-/** What an open lesson entails: audio and dictionary are prepared, the visit is recorded and the time counts. */
+/** Prepares an open lesson's audio and the dictionary, records the visit and counts study time. */
 export function useReaderSession(lesson: Lesson, targetSentenceId: string | undefined) {
   const { lessonPlayer, progressRepository, reportSaveError } = useServices();
+
+  // Opening a sentence gives up the paused position, so that Play starts at that sentence.
+  useEffect(() => {
+    if (targetSentenceId) lessonPlayer.stop();
+  }, [lessonPlayer, targetSentenceId]);
+
   usePreparedLesson(lesson.id);
   usePreparedDictionary();
   useStudyActivity({ lessonId: lesson.id });

@@ -14,6 +14,7 @@ export type PracticeItemProps<Item> = {
   item: Item;
   /** Undefined until the item has been answered. */
   response: PracticeResponse | undefined;
+  isFirstItem: boolean;
   isLastItem: boolean;
   onRespond: (response: PracticeResponse) => void;
   onNext: () => void;
@@ -74,6 +75,7 @@ function PracticeSession<Item>({
         key={itemIndex}
         item={item}
         response={answers[itemIndex]}
+        isFirstItem={itemIndex === 0}
         isLastItem={itemIndex === items.length - 1}
         onRespond={session.submitResponse}
         onNext={session.showNextItem}

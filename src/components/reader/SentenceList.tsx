@@ -38,11 +38,9 @@ export function SentenceList({ lesson, targetSentenceId, recitation, onLookUp }:
   const [initialIndex] = useState(() =>
     lesson.sentenceIds.indexOf(targetSentenceId ?? playerStore.getState().sentenceId ?? ""),
   );
-  const isPlayingThisLesson = usePlayerState(
-    (state) => state.lessonId === lesson.id && state.status === "playing",
+  const markedSentenceId = usePlayerState((state) =>
+    state.status === "idle" ? targetSentenceId : undefined,
   );
-  const [hasPlayed, setHasPlayed] = useState(false);
-  if (targetSentenceId && isPlayingThisLesson && !hasPlayed) setHasPlayed(true);
 
   function revealAndPlay(sentenceId: string) {
     revealSentence(sentenceId);
@@ -65,7 +63,7 @@ export function SentenceList({ lesson, targetSentenceId, recitation, onLookUp }:
             sentence={sentence}
             readingMode={concealment ? "both" : storedReadingMode}
             concealment={revealedSentenceIds.includes(sentence.id) ? null : concealment}
-            isMarked={sentence.id === targetSentenceId && !hasPlayed}
+            isMarked={sentence.id === markedSentenceId}
             onPlay={concealment ? revealAndPlay : lessonPlayer.playSentence}
             onLookUp={onLookUp}
           />

@@ -13,11 +13,12 @@ export type OptionState = "idle" | "correct" | "wrong";
 type Props = {
   text: string;
   state: OptionState;
+  isAnswered: boolean;
   disabled: boolean;
   onPress: () => void;
 };
 
-export function OptionButton({ text, state, disabled, onPress }: Props) {
+export function OptionButton({ text, state, isAnswered, disabled, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { isCompact } = useLayout();
@@ -38,7 +39,7 @@ export function OptionButton({ text, state, disabled, onPress }: Props) {
     >
       <Text
         variant="heading"
-        isSecondary={disabled && state === "idle"}
+        isSecondary={isAnswered && state === "idle"}
         style={[styles.text, !isCompact && styles.largeText]}
       >
         {text}

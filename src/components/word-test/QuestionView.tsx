@@ -9,6 +9,7 @@ import { screenStyles } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import type { TestQuestion } from "@/src/domain/practice/testQuestions";
 import { useBook } from "@/src/hooks/useBook";
+import { useIsWithinDoubleTap } from "@/src/hooks/useIsWithinDoubleTap";
 import { spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
 
@@ -18,6 +19,7 @@ import { QuestionPrompt } from "./QuestionPrompt";
 export function QuestionView({
   item: question,
   response,
+  isFirstItem,
   isLastItem,
   onRespond,
   onNext,
@@ -27,6 +29,8 @@ export function QuestionView({
   const { bottom } = useSafeAreaInsets();
   const word = useBook().getWord(question.wordId);
   const scrollRef = useRef<ScrollViewInstance>(null);
+  // On a small phone the last option appears where Next was.
+  const mayFollowNextButton = useIsWithinDoubleTap() && !isFirstItem;
   const gap = isCompact ? spacing.sm : spacing.md;
 
   function getOptionState(option: string): OptionState {
@@ -56,7 +60,8 @@ export function QuestionView({
               key={option}
               text={option}
               state={getOptionState(option)}
-              disabled={response !== undefined}
+              isAnswered={response !== undefined}
+              disabled={response !== undefined || mayFollowNextButton}
               onPress={() => onRespond({ text: option, isCorrect: option === question.correct })}
             />
           ))}

@@ -89,6 +89,21 @@ test("follows the player into another lesson", async () => {
   expect(await screen.findByRole("heading", { name: "Saturday at the Library" })).toBeOnTheScreen();
 });
 
+test("plays from a sentence that was opened from a word's entry", async () => {
+  await runRowAction(sentences[0], "activate");
+  const { accessibilityActions } = getRow(sentences[2]).props;
+  await runRowAction(
+    sentences[2],
+    accessibilityActions.find(({ label }) => label === "Look up than").name,
+  );
+  await pressButton(/sentences/);
+  await pressButton(/^Unit 1.*Toby and I are both shorter/);
+
+  await pressButton("Play");
+
+  await waitFor(() => expect(getPlayerState().sentenceId).toBe(sentences[4].id));
+});
+
 test("stops showing the hint once it is dismissed", async () => {
   await pressButton("Got it");
 

@@ -1,8 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 
 import {
   createPracticeServices,
+  findEnabledButton,
   getButton,
   getOptionButtons,
   renderPractice,
@@ -20,6 +21,8 @@ const openTest = (services?) => renderPractice("WordTest", LIBRARY_SOURCE, servi
 const getWrongOption = () =>
   getOptionButtons().find((button) => button !== getButton(RIGHT_OPTION));
 const findNextButton = () => screen.findByRole("button", { name: "Next" });
+
+afterEach(() => jest.useRealTimers());
 
 test("asks ten questions with four options when New Words is empty", async () => {
   await renderPractice("WordTest", { kind: "newWords" });
@@ -63,7 +66,7 @@ test("asks a single word in each of the three types", async () => {
 
   for (const buttonName of ["Next", "Next", "See results"]) {
     instructions.push(screen.getByText(/^Choose/).children.join(""));
-    await user.press(getButton(RIGHT_OPTION));
+    await user.press(await findEnabledButton(RIGHT_OPTION));
     await user.press(await screen.findByRole("button", { name: buttonName }));
   }
 
@@ -86,6 +89,17 @@ test("records one attempt for a double tap", async () => {
   expect(await services.listAttempts()).toEqual([
     { kind: "test", wordId: "library", isCorrect: true },
   ]);
+});
+
+test("does not take the second tap on Next as an answer", async () => {
+  const { user } = await openTest();
+  await user.press(getButton(RIGHT_OPTION));
+  const nextButton = await findNextButton();
+  jest.useFakeTimers();
+
+  await fireEvent.press(nextButton);
+
+  expect(getButton(RIGHT_OPTION)).toBeDisabled();
 });
 
 test("keeps the answers of a test that is closed midway", async () => {
