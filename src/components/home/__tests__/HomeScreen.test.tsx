@@ -50,7 +50,7 @@ test("explains an empty list of favourites", async () => {
 
   await user.press(screen.getByRole("radio", { name: "Favourites" }));
 
-  expect(screen.getByText("Tap the star beside a lesson to keep it here.")).toBeOnTheScreen();
+  expect(screen.getByText("Tap a lesson's star to keep it here.")).toBeOnTheScreen();
 });
 
 test("does not count a favourite that the book no longer has", async () => {
