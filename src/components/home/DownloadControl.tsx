@@ -1,4 +1,4 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
+import CloudCheck from "lucide-react-native/icons/cloud-check";
 import Download from "lucide-react-native/icons/download";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { useTranslation } from "react-i18next";
@@ -31,7 +31,7 @@ export function DownloadControl({ lesson }: Props) {
         aria-label={t("home.downloaded", { title })}
         style={styles.status}
       >
-        <Icon icon={CircleCheck} size={20} color={unitColors.main} />
+        <Icon icon={CloudCheck} size={20} color={colors.secondaryText} />
       </View>
     );
   }
