@@ -37,7 +37,7 @@ export function AnswerSheetRow({ item, itemNumber, isWrong, onToggle }: Props) {
             {spoken.text}
           </Text>
           <Text variant="caption" isSecondary>
-            {compact([note, hint]).join(" · ")}
+            {compact([note, hint]).join("\n")}
           </Text>
         </View>
         <AnswerIcon isCorrect={!isWrong} size={28} />
