@@ -77,6 +77,8 @@ export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
         />
         <FooterContext value={measuredFooter}>
           <BottomSheet
+            // A full-height sheet can keep its old position when the window shrinks.
+            key={height}
             ref={sheetRef}
             enablePanDownToClose
             accessible={false}
