@@ -1,5 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { setScreenLocked } from "./support/screenLock";
+import { swipe } from "./support/touch";
 import { getButton } from "./support/words";
 
 const CHINESE_CHARACTER = /\p{Script=Han}/u;
@@ -158,4 +159,12 @@ test("the sleep timer stops a looping lesson at the end of a sentence", async ({
 
   await expect(getButton(page, /^Play$/)).toBeVisible();
   await expect(page.getByRole("timer")).toBeHidden();
+});
+
+test("a drag over the sentences scrolls the lesson", async ({ page }) => {
+  await openFirstLesson(page);
+
+  await swipe(getRows(page).nth(3), { x: 0, y: -300 });
+
+  await expect(getRows(page).filter({ hasText: "旧门" })).not.toBeInViewport();
 });

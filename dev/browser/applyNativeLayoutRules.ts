@@ -10,6 +10,12 @@ const NATIVE_LAYOUT_RULES = `
      still sliding in. A native view only clips. */
   [aria-modal] div[style*="overflow: hidden"] {
     overflow: clip !important;
+  }
+
+  /* Gesture Handler sets "none" on a sentence, and loses its touchAction property on a re-render.
+     On a phone a drag over a sentence scrolls the list. */
+  [aria-current] {
+    touch-action: pan-y !important;
   }`;
 
 export function applyNativeLayoutRules(): void {

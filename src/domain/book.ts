@@ -46,6 +46,8 @@ export type Book = {
   findWord: (wordId: string) => Word | undefined;
   getQuestions: (wordId: string) => QuestionItem[];
   getWordAudio: (audioKey: string) => number;
+  /** Each builds one index ahead of its first use. Those that the Reader needs come first. */
+  indexBuilders: (() => unknown)[];
 };
 
 export function createBook(source: BookSource): Book {
@@ -86,6 +88,14 @@ export function createBook(source: BookSource): Book {
     findWord: words.find,
     getQuestions: wordQuestions.get,
     getWordAudio: (audioKey) => wordAudio.get(audioKey)(),
+    indexBuilders: [
+      sentenceTokens,
+      lessonSentences,
+      sentences,
+      words,
+      wordAudio,
+      wordQuestions,
+    ].map((index) => index.getMap),
   };
 }
 
@@ -93,6 +103,7 @@ export function createBook(source: BookSource): Book {
 function createIndex<Key, Value>(keyName: string, buildMap: () => Map<Key, Value>) {
   const getMap = once(buildMap);
   return {
+    getMap,
     find: (key: Key) => getMap().get(key),
     get(key: Key): Value {
       const value = getMap().get(key);

@@ -21,10 +21,14 @@ export type ClozeState = {
 };
 
 export function useClozeExercise(lessonId: string) {
-  const { book, device, attemptRepository, reportSaveError } = useServices();
+  const { book, dictionary, device, attemptRepository, reportSaveError } = useServices();
 
   function createState(previousBlanks: ClozeBlank[]): ClozeState {
-    const blanks = createCloze(book, lessonId, { previousBlanks, getRandom: device.getRandom });
+    const blanks = createCloze(book, lessonId, {
+      index: dictionary.getDistractorIndex(),
+      previousBlanks,
+      getRandom: device.getRandom,
+    });
     return { blanks, choices: blanks.map(() => null), activeIndex: 0, answers: null };
   }
 

@@ -2,12 +2,11 @@ import { useEffect } from "react";
 
 import type { Lesson } from "@/src/domain/content";
 
-import { usePreparedDictionary } from "./useDictionary";
 import { usePreparedLesson } from "./usePlayer";
 import { useServices } from "./useServices";
 import { useStudyActivity } from "./useStudyTime";
 
-/** Prepares an open lesson's audio and the dictionary, records the visit and counts study time. */
+/** Prepares an open lesson's audio, records the visit and counts study time. */
 export function useReaderSession(lesson: Lesson, targetSentenceId: string | undefined) {
   const { lessonPlayer, progressRepository, reportSaveError } = useServices();
 
@@ -17,7 +16,6 @@ export function useReaderSession(lesson: Lesson, targetSentenceId: string | unde
   }, [lessonPlayer, targetSentenceId]);
 
   usePreparedLesson(lesson.id);
-  usePreparedDictionary();
   useStudyActivity({ lessonId: lesson.id });
 
   useEffect(() => {

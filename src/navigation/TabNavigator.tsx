@@ -7,6 +7,7 @@ import { NewWordsScreen } from "@/src/components/new-words/NewWordsScreen";
 import { MiniPlayer } from "@/src/components/player/MiniPlayer";
 import { ProgressScreen } from "@/src/components/progress/ProgressScreen";
 import { SettingsScreen } from "@/src/components/settings/SettingsScreen";
+import { usePreparedIndexes } from "@/src/hooks/usePreparedIndexes";
 
 import type { TabParamList } from "./routes";
 import { TabBar } from "./TabBar";
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  usePreparedIndexes();
   return (
     <Tab.Navigator
       tabBar={(props) => (

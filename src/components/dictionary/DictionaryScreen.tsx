@@ -7,7 +7,7 @@ import { ScreenTitle } from "@/src/components/ui/ScreenTitle";
 import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { WordPopup } from "@/src/components/word-popup/WordPopup";
 import type { WordLookup } from "@/src/domain/wordLookup";
-import { useDictionary, usePreparedDictionary } from "@/src/hooks/useDictionary";
+import { useDictionary } from "@/src/hooks/useDictionary";
 import { spacing } from "@/src/theme/metrics";
 
 import { DictionaryList } from "./DictionaryList";
@@ -25,7 +25,6 @@ export function DictionaryScreen() {
   const searchResults = isSearching ? dictionary.searchWords(query) : null;
   const browseSections =
     browseMode === "letter" ? dictionary.getLetterSections() : dictionary.getUnitSections();
-  usePreparedDictionary();
 
   function openLookup(nextLookup: WordLookup) {
     Keyboard.dismiss();

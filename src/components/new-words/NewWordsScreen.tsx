@@ -11,7 +11,6 @@ import { WordPopup } from "@/src/components/word-popup/WordPopup";
 import { sortNewWords, type NewWordOrder } from "@/src/domain/newWords";
 import type { NewWord } from "@/src/domain/records";
 import type { WordLookup } from "@/src/domain/wordLookup";
-import { usePreparedDictionary } from "@/src/hooks/useDictionary";
 import { useNewWords } from "@/src/hooks/useNewWords";
 import { spacing } from "@/src/theme/metrics";
 
@@ -28,7 +27,6 @@ export function NewWordsScreen() {
   const [lookup, setLookup] = useState<WordLookup | null>(null);
   const listRef = useRef<FlashListRef<NewWord>>(null);
   useScrollToTop(listRef);
-  usePreparedDictionary();
 
   const sortedRecords = sortNewWords(records ?? [], order);
   if (isEditing && sortedRecords.length === 0) setIsEditing(false);

@@ -35,7 +35,7 @@ export function ProgressScreen() {
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
 
-  const isReady = data !== undefined && newWords !== undefined;
+  const isReady = data !== undefined;
   const selectedItems = listName === "lessons" ? lessons : sortBy(newWords ?? [], ["mastery"]);
   const items: Item[] = isReady ? selectedItems : [];
 
@@ -54,7 +54,7 @@ export function ProgressScreen() {
               onChange={setListName}
             />
           </View>
-          {items.length === 0 && (
+          {listName === "newWords" && newWords?.length === 0 && (
             <EmptyState
               pose="searching"
               title={t("progress.noNewWordsTitle")}

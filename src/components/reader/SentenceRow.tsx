@@ -74,7 +74,7 @@ export const SentenceRow = memo(function SentenceRow({
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View
         accessible
         role="button"

@@ -16,7 +16,6 @@ import type { Unit } from "@/src/domain/content";
 import { groupByFormLabel, listUnitWords } from "@/src/domain/taughtWords";
 import type { WordLookup } from "@/src/domain/wordLookup";
 import { useBook } from "@/src/hooks/useBook";
-import { usePreparedDictionary } from "@/src/hooks/useDictionary";
 import { usePracticeActivity } from "@/src/hooks/usePracticeActivity";
 import type { ScreenProps } from "@/src/navigation/routes";
 import { spacing } from "@/src/theme/metrics";
@@ -32,7 +31,6 @@ export function UnitReviewScreen({ route }: ScreenProps<"UnitReview">) {
   const unitColors = useUnitColors(unitNumber);
   const [lookup, setLookup] = useState<WordLookup | null>(null);
   usePracticeActivity({});
-  usePreparedDictionary();
   const source = { kind: "unit", unitNumber } as const;
 
   return (

@@ -10,7 +10,7 @@ import {
   selectFallbackDistractors,
   type BlankContext,
 } from "./clozeOptions";
-import { createDistractorIndex, listMeaningCharacters } from "./distractorIndex";
+import { listMeaningCharacters, type DistractorIndex } from "./distractorIndex";
 import { shuffle, type RandomSource } from "./random";
 
 const CONTENT_WORDS_PER_BLANK = 5;
@@ -20,6 +20,7 @@ const CONTENT_PARTS_OF_SPEECH: PartOfSpeech[] = ["noun", "verb", "adjective", "a
 export type ClozeBlank = { token: WordToken; options: string[] };
 
 type ClozeOptions = {
+  index: DistractorIndex;
   /** The blanks of the previous try, which are avoided where the sentence allows. */
   previousBlanks: ClozeBlank[];
   getRandom: RandomSource;
@@ -29,9 +30,8 @@ type ClozeOptions = {
 export function createCloze(
   book: Book,
   lessonId: string,
-  { previousBlanks, getRandom }: ClozeOptions,
+  { index, previousBlanks, getRandom }: ClozeOptions,
 ): ClozeBlank[] {
-  const index = createDistractorIndex(book);
   const blanks: ClozeBlank[] = [];
   for (const sentence of book.getSentences(lessonId)) {
     const context = { book, index, sentence, getRandom };

@@ -1,4 +1,3 @@
-import { sortBy } from "es-toolkit/array/sortBy";
 import { sumBy } from "es-toolkit/math/sumBy";
 
 /** Returns a number in [0, 1). */
@@ -6,7 +5,7 @@ export type RandomSource = () => number;
 
 export function shuffle<Item>(items: readonly Item[], getRandom: RandomSource): Item[] {
   const keyedItems = items.map((item) => ({ item, key: getRandom() }));
-  return sortBy(keyedItems, ["key"]).map(({ item }) => item);
+  return keyedItems.sort((first, second) => first.key - second.key).map(({ item }) => item);
 }
 
 /** Undefined when `items` is empty. */

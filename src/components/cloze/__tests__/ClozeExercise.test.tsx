@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { createCloze } from "@/src/domain/practice/cloze";
+import { createDistractorIndex } from "@/src/domain/practice/distractorIndex";
 import {
   createPracticeServices,
   findEnabledButton,
@@ -19,6 +20,7 @@ async function openCloze(settings = {}) {
   await user.press(await screen.findByRole("button", { name: "Cloze" }));
   // The services use the same seed, so these are the blanks on the screen.
   const blanks = createCloze(book, lesson.id, {
+    index: createDistractorIndex(book),
     previousBlanks: [],
     getRandom: createSeededRandom(1),
   });

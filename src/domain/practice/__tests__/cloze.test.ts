@@ -10,15 +10,16 @@ import { createSeededRandom } from "@/src/testFixtures/seededRandom";
 
 import { createCloze, findNextEmptyIndex, isContentToken, markCloze } from "../cloze";
 import { getTokenSense } from "../clozeOptions";
-import { getPrecedingWord, listInflections } from "../distractorIndex";
+import { createDistractorIndex, getPrecedingWord, listInflections } from "../distractorIndex";
 
 const book = createBook(getBundledBookSource());
+const index = createDistractorIndex(book);
 const inflectionsByText = indexGroupsBy(book.getWords().flatMap(listInflections), ({ text }) =>
   text.toLowerCase(),
 );
 
 const createBlanks = (lesson, seed, previousBlanks = []) =>
-  createCloze(book, lesson.id, { previousBlanks, getRandom: createSeededRandom(seed) });
+  createCloze(book, lesson.id, { index, previousBlanks, getRandom: createSeededRandom(seed) });
 
 const exercises = book.lessons.flatMap((lesson) =>
   range(4).map((seed) => ({ lesson, blanks: createBlanks(lesson, seed) })),
@@ -175,6 +176,7 @@ test("falls back to other words when no word of the sentence has three of its cl
   });
 
   const [blank] = createCloze(smallBook, "lesson", {
+    index: createDistractorIndex(smallBook),
     previousBlanks: [],
     getRandom: createSeededRandom(1),
   });
