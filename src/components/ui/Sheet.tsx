@@ -8,13 +8,15 @@ import { createContext, use, useEffect, useRef, useState, type ReactNode } from 
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MOTION_DURATION_MS, radii, spacing } from "@/src/theme/metrics";
 
 const MAX_SHEET_WIDTH = 560;
-const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+/** The default easing starts slowly, which keeps the content off screen for several frames. */
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 // A new `footerComponent` would remount the footer, so its content reaches it through a context.
 const FooterContext = createContext<ReactNode>(null);
