@@ -26,7 +26,7 @@ const releaseZone = {
 
 /** Metro bundles every module that a package's index re-exports. See docs/performance.md. */
 const OVERSIZED_IMPORTS = [
-  { name: "date-fns", message: 'Import one function: "date-fns/format".' },
+  { name: "date-fns", message: 'Import one function: "date-fns/addDays".' },
   { name: "es-toolkit", message: 'Import one function: "es-toolkit/array/uniq".' },
   {
     name: "lucide-react-native",

@@ -1,5 +1,4 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 import type { TFunction } from "i18next";
 import { useTranslation } from "react-i18next";
@@ -22,8 +21,9 @@ function formatDate(time: number, today: number, t: TFunction): string {
   const dayCount = differenceInCalendarDays(today, time);
   if (dayCount === 0) return t("newWords.today");
   if (dayCount === 1) return t("newWords.yesterday");
-  return format(
-    time,
-    t(isSameYear(time, today) ? "newWords.dateThisYear" : "newWords.dateOtherYear"),
-  );
+  return new Date(time).toLocaleDateString(t("newWords.dateLocale"), {
+    day: "numeric",
+    month: "short",
+    year: isSameYear(time, today) ? undefined : "numeric",
+  });
 }

@@ -18,8 +18,7 @@ export const en = {
   deleteWord: "Delete {{text}}",
   today: "Today",
   yesterday: "Yesterday",
-  dateThisYear: "d MMM",
-  dateOtherYear: "d MMM yyyy",
+  dateLocale: "en-GB",
 };
 
 export const zh: Translation<typeof en> = {
@@ -39,6 +38,5 @@ export const zh: Translation<typeof en> = {
   deleteWord: "删除 {{text}}",
   today: "今天",
   yesterday: "昨天",
-  dateThisYear: "M月d日",
-  dateOtherYear: "yyyy年M月d日",
+  dateLocale: "zh-CN",
 };
