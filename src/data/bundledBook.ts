@@ -1,6 +1,6 @@
 import type { BookSource } from "@/src/domain/book";
 
-import { wordAudioAssets } from "./generated/wordAudio";
+import { findWordAudio } from "./generated/wordAudio";
 
 export function getBundledBookSource(): BookSource {
   return {
@@ -10,6 +10,6 @@ export function getBundledBookSource(): BookSource {
     loadTokens: () => require("./generated/tokens.json"),
     loadWords: () => require("./generated/words.json"),
     loadQuestions: () => require("./generated/questions.json"),
-    loadWordAudio: () => wordAudioAssets,
+    findWordAudio,
   };
 }

@@ -20,8 +20,8 @@ export type BookSource = {
   loadTokens: () => Token[];
   loadWords: () => Word[];
   loadQuestions: () => QuestionItem[];
-  /** Maps an audioKey to a loader of its asset module id. */
-  loadWordAudio: () => Record<string, () => number>;
+  /** Returns the asset module id. */
+  findWordAudio: (audioKey: string) => number | undefined;
 };
 
 /**
@@ -70,7 +70,6 @@ export function createBook(source: BookSource): Book {
   const wordQuestions = createIndex("wordId", () =>
     indexGroupsBy(source.loadQuestions(), (question) => question.wordId),
   );
-  const wordAudio = createIndex("audioKey", () => new Map(Object.entries(source.loadWordAudio())));
 
   return {
     info,
@@ -87,15 +86,10 @@ export function createBook(source: BookSource): Book {
     getWord: words.get,
     findWord: words.find,
     getQuestions: wordQuestions.get,
-    getWordAudio: (audioKey) => wordAudio.get(audioKey)(),
-    indexBuilders: [
-      sentenceTokens,
-      lessonSentences,
-      sentences,
-      words,
-      wordAudio,
-      wordQuestions,
-    ].map((index) => index.getMap),
+    getWordAudio: (audioKey) => requireValue("audioKey", audioKey, source.findWordAudio(audioKey)),
+    indexBuilders: [sentenceTokens, lessonSentences, sentences, words, wordQuestions].map(
+      (index) => index.getMap,
+    ),
   };
 }
 
@@ -105,12 +99,13 @@ function createIndex<Key, Value>(keyName: string, buildMap: () => Map<Key, Value
   return {
     getMap,
     find: (key: Key) => getMap().get(key),
-    get(key: Key): Value {
-      const value = getMap().get(key);
-      if (value === undefined) throw new RangeError(`${keyName} "${key}" is not in the book`);
-      return value;
-    },
+    get: (key: Key) => requireValue(keyName, key, getMap().get(key)),
   };
+}
+
+function requireValue<Value>(keyName: string, key: unknown, value: Value | undefined): Value {
+  if (value === undefined) throw new RangeError(`${keyName} "${key}" is not in the book`);
+  return value;
 }
 
 function getId(record: { id: string }): string {

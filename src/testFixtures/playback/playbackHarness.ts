@@ -45,7 +45,7 @@ function buildBookSource() {
     lessons,
     loadSentences: () => sentences,
     loadTokens: () => tokens,
-    loadWordAudio: () => ({ hi: () => 1, there: () => 2 }),
+    findWordAudio: (audioKey) => ({ hi: 1, there: 2 })[audioKey],
   };
 }
 

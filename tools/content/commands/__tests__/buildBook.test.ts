@@ -67,7 +67,7 @@ describe("output", () => {
 
   test("requires each clip by its path from the output directory", async () => {
     expect(readOutput(await writeBuiltBook())["wordAudio.ts"]).toContain(
-      '"word_cat": () => require("../words/word_cat.mp3"),',
+      'case "word_cat": return require("../words/word_cat.mp3");',
     );
   });
 
