@@ -23,6 +23,7 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   preset: "jest-expo",
   watchman: false,
+  maxWorkers: "100%",
   roots: ["<rootDir>/src", "<rootDir>/dev"],
   testMatch: ["**/__tests__/**/*.test.{ts,tsx}"],
   resolver: "react-native-reanimated/jest/resolver",
@@ -34,6 +35,6 @@ module.exports = {
     "@shopify/flash-list/jestSetup",
     "<rootDir>/src/testFixtures/setupJest.ts",
   ],
-  setupFilesAfterEnv: ["<rootDir>/src/testFixtures/setupQueryNotifications.ts"],
+  setupFilesAfterEnv: ["<rootDir>/src/testFixtures/setupReactQuery.ts"],
   testTimeout: 30_000,
 };

@@ -15,7 +15,7 @@ export function createQueryClient(database: Database, onSaveError: (error: unkno
     defaultOptions: {
       // The default network mode would pause local reads and writes while the device is offline.
       queries: { networkMode: "always", staleTime: Infinity, gcTime: Infinity, retry: false },
-      mutations: { networkMode: "always", gcTime: 0 },
+      mutations: { networkMode: "always" },
     },
   });
 

@@ -20,7 +20,7 @@ function PreviousScreen() {
 }
 
 /** Seeded services, with the saved attempts and control over saving them. */
-export async function createPracticeServices() {
+export async function createPracticeServices(dependencies = {}) {
   const connection = await openMemoryConnection();
   let writeBarrier;
   const storage = {
@@ -32,7 +32,7 @@ export async function createPracticeServices() {
       return unblockWrites;
     },
   };
-  async function execute(sql, parameters) {
+  async function executeStatement(sql, parameters) {
     if (sql.startsWith("insert")) {
       await writeBarrier;
       if (storage.isFull) throw new Error("database or disk is full");
@@ -40,9 +40,10 @@ export async function createPracticeServices() {
     return connection.execute(sql, parameters);
   }
   const services = await createTestServices({
+    dependencies,
     device: {
       getRandom: createSeededRandom(1),
-      openSqlConnection: async () => ({ ...connection, execute }),
+      openSqlConnection: async () => ({ ...connection, execute: executeStatement }),
     },
   });
   async function listAttempts() {

@@ -17,7 +17,7 @@ export const en = {
   lessonsHeard: "Lessons heard",
   wordsTested: "Words tested",
   rightAnswers: "Right answers",
-  attemptKinds: { test: "Word test", spelling: "Spelling and dictation", cloze: "Cloze" },
+  attemptKinds: { test: "Word Test", spelling: "Spelling and dictation", cloze: "Cloze" },
   rightOfTotal: "{{correctCount}} of {{totalCount}} right",
   recentDays: "Last 7 days",
   weekdays: { sun: "Sun", mon: "Mon", tue: "Tue", wed: "Wed", thu: "Thu", fri: "Fri", sat: "Sat" },

@@ -24,7 +24,7 @@ export const en = {
   shadowingDescription: "Listen, then say it yourself",
   recitation: "Recite",
   recitationDescription: "Say the lesson from memory",
-  wordTest: "Word test",
+  wordTest: "Word Test",
   wordTestDescription: "10 questions on its words",
   spelling: "Spelling",
   spellingDescription: "Hear a word and spell it",

@@ -3,6 +3,8 @@ import { render, screen } from "@testing-library/react-native";
 import { UnitCover } from "@/src/components/art/UnitCover";
 import { lightUnitColors } from "@/src/theme/colors";
 
+jest.unmock("react-native-svg");
+
 async function renderCoverTree(unitNumber) {
   await render(<UnitCover unitNumber={unitNumber} colors={lightUnitColors[0]} width={160} />);
   return JSON.stringify(screen.toJSON());

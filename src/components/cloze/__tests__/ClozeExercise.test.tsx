@@ -1,5 +1,6 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
+import { getBundledBookSource } from "@/src/data/bundledBook";
 import { createCloze } from "@/src/domain/practice/cloze";
 import { createDistractorIndex } from "@/src/domain/practice/distractorIndex";
 import {
@@ -10,8 +11,27 @@ import {
 import { renderApp } from "@/src/testFixtures/renderApp";
 import { createSeededRandom } from "@/src/testFixtures/seededRandom";
 
+const SENTENCE_COUNT = 4;
+
+/** Shortens the first lesson, because most tests fill every blank. */
+function getShortenedBookSource() {
+  const source = getBundledBookSource();
+  const [lesson, ...otherLessons] = source.lessons;
+  const removedIds = lesson.sentenceIds.slice(SENTENCE_COUNT);
+  return {
+    ...source,
+    lessons: [
+      { ...lesson, sentenceIds: lesson.sentenceIds.slice(0, SENTENCE_COUNT) },
+      ...otherLessons,
+    ],
+    loadSentences: () => source.loadSentences().filter(({ id }) => !removedIds.includes(id)),
+    loadTokens: () =>
+      source.loadTokens().filter(({ sentenceId }) => !removedIds.includes(sentenceId)),
+  };
+}
+
 async function openCloze(settings = {}) {
-  const services = await createPracticeServices();
+  const services = await createPracticeServices({ bookSource: getShortenedBookSource() });
   await services.settingsStore.getState().updateSettings(settings);
   const { book } = services;
   const [lesson] = book.lessons;
