@@ -9,6 +9,7 @@ import { ServicesProvider } from "./components/startup/ServicesProvider";
 import { InteractionObserver } from "./components/study-time/InteractionObserver";
 import { AppNavigation } from "./navigation/AppNavigation";
 import type { AppServices } from "./services/createAppServices";
+import { ThemeProvider } from "./theme/ThemeProvider";
 
 type Props = {
   i18n: I18n;
@@ -21,13 +22,15 @@ export function App({ i18n, loadServices }: Props) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <I18nextProvider i18n={i18n}>
           <StatusBar style="auto" />
-          <ServicesProvider loadServices={loadServices}>
-            <CrashBoundary>
-              <InteractionObserver>
-                <AppNavigation />
-              </InteractionObserver>
-            </CrashBoundary>
-          </ServicesProvider>
+          <ThemeProvider>
+            <ServicesProvider loadServices={loadServices}>
+              <CrashBoundary>
+                <InteractionObserver>
+                  <AppNavigation />
+                </InteractionObserver>
+              </CrashBoundary>
+            </ServicesProvider>
+          </ThemeProvider>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

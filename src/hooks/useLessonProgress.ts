@@ -1,9 +1,10 @@
 import { indexBy } from "@/src/domain/collections";
 import type { ProgressByLessonId } from "@/src/domain/lessonProgress";
 import type { LessonProgress } from "@/src/domain/records";
+import type { AppServices } from "@/src/services/createAppServices";
 
 import { useServices } from "./useServices";
-import { useStoredQuery } from "./useStoredQuery";
+import { useStoredQuery, type StoredQuery } from "./useStoredQuery";
 
 export function useProgressByLessonId(): ProgressByLessonId | undefined {
   return useProgressSelection(indexByLessonId);
@@ -15,12 +16,17 @@ export function useLessonProgress(lessonId: string): LessonProgress | undefined 
 }
 
 function useProgressSelection<Selection>(select: (records: LessonProgress[]) => Selection) {
-  return useStoredQuery({
+  return useStoredQuery({ ...getProgressQuery(useServices()), select });
+}
+
+export function getProgressQuery({
+  progressRepository,
+}: AppServices): StoredQuery<LessonProgress[]> {
+  return {
     queryKey: ["lessonProgress"],
     tableNames: ["lessonProgress"],
-    queryFn: useServices().progressRepository.listProgress,
-    select,
-  });
+    queryFn: progressRepository.listProgress,
+  };
 }
 
 function indexByLessonId(records: LessonProgress[]): ProgressByLessonId {

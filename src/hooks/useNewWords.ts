@@ -3,10 +3,11 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { NewWord } from "@/src/domain/records";
+import type { AppServices } from "@/src/services/createAppServices";
 
 import { useServices } from "./useServices";
 import { useShowToast } from "./useShowToast";
-import { useStoredQuery } from "./useStoredQuery";
+import { useStoredQuery, type StoredQuery } from "./useStoredQuery";
 
 /** Omits the records whose word the book no longer has. They stay in storage. */
 export function useNewWords(): NewWord[] | undefined {
@@ -75,16 +76,18 @@ export function useNewWordToggle(wordId: string) {
 }
 
 function useNewWordSelection<Selection>(select: (records: NewWord[]) => Selection) {
-  const { book, newWordRepository } = useServices();
-  return useStoredQuery({
+  return useStoredQuery({ ...getNewWordsQuery(useServices()), select });
+}
+
+export function getNewWordsQuery({ book, newWordRepository }: AppServices): StoredQuery<NewWord[]> {
+  return {
     queryKey: ["newWords"],
     tableNames: ["newWords"],
     async queryFn() {
       const records = await newWordRepository.listNewWords();
       return records.filter(({ wordId }) => book.findWord(wordId));
     },
-    select,
-  });
+  };
 }
 
 function getWordIds(records: NewWord[]): string[] {

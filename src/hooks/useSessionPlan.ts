@@ -4,12 +4,16 @@ import { useId } from "react";
 import type { PracticeSource } from "@/src/domain/practice/practiceSource";
 import { planSession, type SessionKind, type SessionPlan } from "@/src/domain/practice/sessionPlan";
 
+import { getProgressQuery } from "./useLessonProgress";
+import { getNewWordsQuery } from "./useNewWords";
 import { useServices } from "./useServices";
 import { useSetting } from "./useSettings";
+import { getQueryOptions } from "./useStoredQuery";
 
 /** Drawn once for each mount, so that saving an answer does not change the session's words. */
 export function useSessionPlan(kind: SessionKind, source: PracticeSource): SessionPlan | undefined {
-  const { book, device, newWordRepository, progressRepository } = useServices();
+  const services = useServices();
+  const { book, device, queryClient } = services;
   const isUnlocked = useSetting("unlocked");
 
   return useQuery({
@@ -17,8 +21,8 @@ export function useSessionPlan(kind: SessionKind, source: PracticeSource): Sessi
     gcTime: 0,
     throwOnError: true,
     async queryFn() {
-      const newWords = await newWordRepository.listNewWords();
-      const progress = await progressRepository.listProgress();
+      const newWords = await queryClient.fetchQuery(getQueryOptions(getNewWordsQuery(services)));
+      const progress = await queryClient.fetchQuery(getQueryOptions(getProgressQuery(services)));
       const { getRandom } = device;
       return planSession(kind, source, { book, newWords, progress, isUnlocked, getRandom });
     },

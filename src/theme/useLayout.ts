@@ -1,4 +1,6 @@
-import { useWindowDimensions } from "react-native";
+import { createContext, use } from "react";
+
+export const WindowSizeContext = createContext({ width: 390, height: 844, fontScale: 1 });
 
 export type Layout = {
   /** A small phone, where secondary decoration gives way to content. */
@@ -11,7 +13,7 @@ export type Layout = {
 };
 
 export function useLayout(): Layout {
-  const { width, height } = useWindowDimensions();
+  const { width, height } = use(WindowSizeContext);
   const isTablet = Math.min(width, height) >= 600;
   return {
     isCompact: width < 360 || height < 640,

@@ -1,4 +1,4 @@
-import { useColorScheme } from "react-native";
+import { createContext, use } from "react";
 
 import {
   darkColors,
@@ -18,8 +18,10 @@ export const lightTheme: Theme = {
 };
 export const darkTheme: Theme = { isDark: true, colors: darkColors, unitColors: darkUnitColors };
 
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? darkTheme : lightTheme;
+  return use(ThemeContext);
 }
 
 /** A book with more units than colour sets reuses them in order. */
