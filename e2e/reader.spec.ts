@@ -1,6 +1,6 @@
 import { expect, test } from "./support/fixtures";
 import { setScreenLocked } from "./support/screenLock";
-import { swipe } from "./support/touch";
+import { swipeByOffset } from "./support/touch";
 import { getButton } from "./support/words";
 
 const CHINESE_CHARACTER = /\p{Script=Han}/u;
@@ -164,7 +164,7 @@ test("the sleep timer stops a looping lesson at the end of a sentence", async ({
 test("a drag over the sentences scrolls the lesson", async ({ page }) => {
   await openFirstLesson(page);
 
-  await swipe(getRows(page).nth(3), { x: 0, y: -300 });
+  await swipeByOffset(getRows(page).nth(3), { x: 0, y: -300 });
 
   await expect(getRows(page).filter({ hasText: "旧门" })).not.toBeInViewport();
 });

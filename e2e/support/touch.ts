@@ -10,10 +10,13 @@ export async function holdTouch(target: Locator, durationMs: number): Promise<vo
 }
 
 export function swipeLeft(target: Locator, distance: number): Promise<void> {
-  return swipe(target, { x: -distance, y: 0 });
+  return swipeByOffset(target, { x: -distance, y: 0 });
 }
 
-export async function swipe(target: Locator, offset: { x: number; y: number }): Promise<void> {
+export async function swipeByOffset(
+  target: Locator,
+  offset: { x: number; y: number },
+): Promise<void> {
   const touch = await startTouch(target);
   for (let step = 1; step <= SWIPE_STEP_COUNT; step++) {
     await touch.moveTo((offset.x * step) / SWIPE_STEP_COUNT, (offset.y * step) / SWIPE_STEP_COUNT);

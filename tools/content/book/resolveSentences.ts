@@ -1,7 +1,7 @@
 import { groupByKeys } from "../collections";
 import type { Diagnostics } from "../diagnostics";
 import type { Row, Tables } from "../tables/definitions";
-import { type TextToken, tokenize } from "../text/tokenize";
+import { type TextToken, tokenizeText } from "../text/tokenize";
 import { type Annotation, assignAnnotations } from "./assignAnnotations";
 import { getFormDetails } from "./buildEntries";
 import type { Lexicon } from "./lexicon";
@@ -30,7 +30,7 @@ export function resolveSentences(
   const missingTokens: TokenContext[] = [];
 
   const sentences = tables.sentences.map((sentence) => {
-    const textTokens = tokenize(sentence.en);
+    const textTokens = tokenizeText(sentence.en);
     if (!textTokens.some(({ isWord }) => isWord)) {
       diagnostics.addCellError(sentence, "en", `"${sentence.en}" contains no word`);
     }

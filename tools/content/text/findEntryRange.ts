@@ -1,6 +1,6 @@
 import { minBy } from "es-toolkit";
 
-import { getEndOffset, getMatchSurfaces, type TextToken, tokenize } from "./tokenize";
+import { getEndOffset, getMatchSurfaces, type TextToken, tokenizeText } from "./tokenize";
 
 export type EntryMatch = {
   /** Index into the `texts` that were searched for. */
@@ -13,7 +13,7 @@ export type EntryMatch = {
  * words of a phrase, as in "look it up"; the match with the fewest of them wins.
  */
 export function findEntryRange(sentence: string, texts: string[]): EntryMatch | undefined {
-  const tokens = tokenize(sentence);
+  const tokens = tokenizeText(sentence);
   const matches = texts.flatMap((text, textIndex) => {
     const surfaces = getMatchSurfaces(text).filter((surface) => !surface.startsWith(".."));
     return tokens.flatMap((firstToken, startIndex) => {

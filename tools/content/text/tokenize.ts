@@ -16,7 +16,7 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 /** Splits a text whose spaces are single into words and punctuation marks. */
-export function tokenize(text: string): TextToken[] {
+export function tokenizeText(text: string): TextToken[] {
   const tokens = Array.from(text.matchAll(TOKEN_PATTERN), (match) => ({
     surface: match[0],
     offset: match.index,
@@ -59,7 +59,7 @@ function joinPossessiveApostrophes(tokens: TextToken[]): TextToken[] {
 
 /** Returns the tokens from the first word to the last, in lowercase: how an entry is matched. */
 export function getMatchSurfaces(text: string): string[] {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   const start = tokens.findIndex(({ isWord }) => isWord);
   const end = tokens.findLastIndex(({ isWord }) => isWord) + 1;
   return tokens.slice(start, end).map(({ surface }) => surface.toLowerCase());

@@ -3,7 +3,7 @@ import { readFile, stat } from "node:fs/promises";
 import { deburr } from "es-toolkit";
 
 import { normalizeEnglish } from "../../tables/normalizeText";
-import { tokenize } from "../../text/tokenize";
+import { tokenizeText } from "../../text/tokenize";
 import type { TranscriptSentence } from "./types";
 
 /** Several times what can be read aloud in the longest recording. */
@@ -23,7 +23,7 @@ export async function readTranscript(filePath: string): Promise<TranscriptLine[]
   const sentences = lines.flatMap((line, lineIndex) => {
     const normalizedLine = normalizeEnglish(line);
     if (normalizedLine === "") return [];
-    const utterance = tokenize(normalizedLine)
+    const utterance = tokenizeText(normalizedLine)
       .filter(({ surface }) => /[a-z\d]/i.test(deburr(surface)))
       .map(({ surface }) => ({ text: surface, phonemes: null, punctuation: "" }));
     if (utterance.length === 0) {

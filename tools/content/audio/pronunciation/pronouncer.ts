@@ -2,7 +2,7 @@ import { compact, sortBy } from "es-toolkit";
 
 import { FORM_LABELS } from "@/src/domain/content";
 
-import { getEndOffset, tokenize } from "../../text/tokenize";
+import { getEndOffset, tokenizeText } from "../../text/tokenize";
 import type { AudioProblem, ClipInput, PronunciationRow, WordInput } from "../types";
 import {
   convertIpaToPhonemes,
@@ -55,7 +55,7 @@ export class Pronouncer {
     // The range of a separated phrase ("look it up") covers more words than its phonetic.
     const wordText = text.slice(wordStart, wordEnd);
     const isSeparated = wordText.split(" ").length > word.phonetic.split(/[\s-]/).length;
-    const words = tokenize(text)
+    const words = tokenizeText(text)
       .filter((token) => token.isWord)
       .filter((token) => isSeparated || getEndOffset(token) <= wordStart || token.offset >= wordEnd)
       .map<LocatedWord>((token) => ({

@@ -7,7 +7,7 @@ import { onTestFinished } from "vitest";
 
 import { SAMPLE_RATE_HZ } from "@/src/domain/audioFormat";
 
-import { tokenize } from "../../text/tokenize";
+import { tokenizeText } from "../../text/tokenize";
 import { encodeSamples } from "../signal/ffmpeg";
 import { SAMPLES_PER_MS } from "../signal/samples";
 
@@ -72,7 +72,7 @@ export function writeRecording(outputPath, samples, outputOptions = []) {
 /** `corrections` maps a sentence's index to its `speechStartMs` and `speechEndMs`. */
 export function createTranscript(texts, corrections = {}) {
   return texts.map((text, index) => ({
-    utterance: tokenize(text)
+    utterance: tokenizeText(text)
       .filter(({ isWord }) => isWord)
       .map(({ surface }) => ({ text: surface, phonemes: null, punctuation: "" })),
     speechStartMs: null,

@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
 
-import { tokenize } from "../tokenize";
+import { tokenizeText } from "../tokenize";
 
 const CASES = [
   ["'It's Mike's,' she said.", ["It's", "Mike's", "she", "said"]],
@@ -19,13 +19,15 @@ const CASES = [
 ];
 
 test.each(CASES)("keeps the words of %s whole", (text, expectedWords) => {
-  const words = tokenize(text).filter(({ isWord }) => isWord);
+  const words = tokenizeText(text).filter(({ isWord }) => isWord);
 
   expect(words.map(({ surface }) => surface)).toEqual(expectedWords);
 });
 
 test.each(CASES)("rejoins the tokens of %s exactly", (text) => {
-  const parts = tokenize(text).map((token) => token.surface + (token.hasTrailingSpace ? " " : ""));
+  const parts = tokenizeText(text).map(
+    (token) => token.surface + (token.hasTrailingSpace ? " " : ""),
+  );
 
   expect(parts.join("")).toBe(text);
 });
