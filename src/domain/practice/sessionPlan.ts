@@ -44,7 +44,10 @@ export function planSession(
   return wordIds.length > 0 ? { status: "ready", wordIds } : { status: "empty" };
 }
 
-function isSourceLocked(source: PracticeSource, context: SessionContext): boolean {
+export function isSourceLocked(
+  source: PracticeSource,
+  context: Pick<SessionContext, "book" | "isUnlocked">,
+): boolean {
   const { book } = context;
   if (source.kind === "lesson") return isLessonLocked(book.getLesson(source.lessonId), context);
   return source.kind === "unit" && isUnitLocked(book.lessons, source.unitNumber, context);
