@@ -10,6 +10,7 @@ import { ExampleText } from "@/src/components/word/ExampleText";
 import { SpeakerIcon } from "@/src/components/word/SpeakerIcon";
 import type { Word } from "@/src/domain/content";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
+import { useIsWithinDoubleTap } from "@/src/hooks/useIsWithinDoubleTap";
 import { useWordPlayer } from "@/src/hooks/usePlayer";
 import { MOTION_DURATION_MS, spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
@@ -36,9 +37,11 @@ export function AnswerFeedback({ word, correctText, isCorrect, isLastItem, onNex
     ? t("practice.rightTitle")
     : t("practice.rightAnswerIs", { answer: correctText });
   useAnnouncement(announcement);
+  // On a small phone this panel appears under the finger. Disabling Next would make it blink.
+  const pointerEvents = useIsWithinDoubleTap() ? "none" : "auto";
 
   return (
-    <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)}>
+    <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={{ pointerEvents }}>
       <PracticeFooter>
         <View style={styles.row}>
           {!isCompact && <Oriole pose={isCorrect ? "singing" : "reading"} size={72} />}

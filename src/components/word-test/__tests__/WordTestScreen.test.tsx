@@ -1,6 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/src/hooks/useIsWithinDoubleTap";
+import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import {
   createPracticeServices,
   findEnabledButton,
@@ -21,8 +23,16 @@ const openTest = (services?) => renderPractice("WordTest", LIBRARY_SOURCE, servi
 const getWrongOption = () =>
   getOptionButtons().find((button) => button !== getButton(RIGHT_OPTION));
 const findNextButton = () => screen.findByRole("button", { name: "Next" });
+const unlockBook = (services) =>
+  act(() => services.settingsStore.getState().updateSettings({ unlocked: true }));
 
-afterEach(() => jest.useRealTimers());
+async function pressNext(user, name = "Next") {
+  const button = await screen.findByRole("button", { name });
+  await act(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS));
+  await user.press(button);
+}
+
+beforeEach(installFakeTimers);
 
 test("asks ten questions with four options when New Words is empty", async () => {
   await renderPractice("WordTest", { kind: "newWords" });
@@ -67,7 +77,7 @@ test("asks a single word in each of the three types", async () => {
   for (const buttonName of ["Next", "Next", "See results"]) {
     instructions.push(screen.getByText(/^Choose/).children.join(""));
     await user.press(await findEnabledButton(RIGHT_OPTION));
-    await user.press(await screen.findByRole("button", { name: buttonName }));
+    await pressNext(user, buttonName);
   }
 
   expect(instructions.sort()).toEqual([
@@ -94,18 +104,35 @@ test("records one attempt for a double tap", async () => {
 test("does not take the second tap on Next as an answer", async () => {
   const { user } = await openTest();
   await user.press(getButton(RIGHT_OPTION));
-  const nextButton = await findNextButton();
-  jest.useFakeTimers();
 
-  await fireEvent.press(nextButton);
+  await pressNext(user);
 
   expect(getButton(RIGHT_OPTION)).toBeDisabled();
+});
+
+test("does not take the second tap on an option as Next", async () => {
+  const { user } = await openTest();
+  await user.press(getButton(RIGHT_OPTION));
+
+  await user.press(await findNextButton());
+
+  expect(screen.getByRole("heading", { name: "That's right!" })).toBeOnTheScreen();
+});
+
+test("keeps its position when a purchase completes", async () => {
+  const { user, services } = await openTest();
+  await user.press(getButton(RIGHT_OPTION));
+  await pressNext(user);
+
+  await unlockBook(services);
+
+  expect(await screen.findByLabelText("Question 2 of 3")).toBeOnTheScreen();
 });
 
 test("keeps the answers of a test that is closed midway", async () => {
   const { user, services } = await openTest();
   await user.press(getButton(RIGHT_OPTION));
-  await user.press(await findNextButton());
+  await pressNext(user);
 
   await user.press(getButton("Close"));
 
@@ -145,4 +172,12 @@ test("leads from a locked unit to Unlock", async () => {
   await user.press(getButton("Unlock the book"));
 
   expect(await screen.findByRole("heading", { name: "Unlock the whole book" })).toBeOnTheScreen();
+});
+
+test("starts a locked unit's test once the book is unlocked", async () => {
+  const { services } = await renderPractice("WordTest", { kind: "unit", unitNumber: 2 });
+
+  await unlockBook(services);
+
+  expect(await screen.findByLabelText("Question 1 of 10")).toBeOnTheScreen();
 });
