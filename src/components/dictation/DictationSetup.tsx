@@ -19,6 +19,7 @@ import {
   type DictationSource,
 } from "@/src/domain/dictation/dictationLists";
 import { useDictationLists } from "@/src/hooks/useDictationLists";
+import { usePracticeActivity } from "@/src/hooks/usePracticeActivity";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
@@ -38,6 +39,7 @@ export function DictationSetup({ selectedSource, onSelect, onStart }: Props) {
   const lists = useDictationLists();
   const selectedList = lists && findSelectedList(lists, selectedSource);
   const [unitLists, pupilLists] = partition(lists ?? [], ({ source }) => source.kind === "unit");
+  usePracticeActivity({});
 
   const renderSection = (title: string, sectionLists: DictationList[]) => (
     <>

@@ -76,6 +76,25 @@ describe("choosing the words", () => {
     expect(screen.getByRole("radio", { checked: true })).toHaveAccessibleName(/^Unit 1/);
   });
 
+  test("pauses a playing lesson", async () => {
+    const services = await createTestServices();
+    await services.lessonPlayer.prepareLesson("library-saturday");
+    await services.lessonPlayer.playSentence("library-saturday-02");
+
+    await renderScreen(services);
+    await findButton(/^Start/);
+
+    expect(services.playerStore.getState().status).toBe("paused");
+  });
+
+  test("counts as study time", async () => {
+    const { services } = await openSetup();
+
+    await act(() => jest.advanceTimersByTimeAsync(12_000));
+
+    expect(await services.studyRepository.getTotalSeconds()).toBeGreaterThanOrEqual(10);
+  });
+
   test("opens Unlock from a locked unit", async () => {
     await openSetup([], renderInApp);
 
