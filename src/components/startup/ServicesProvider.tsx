@@ -21,13 +21,16 @@ export function ServicesProvider({ loadServices, children }: Props) {
   const [attemptNumber, setAttemptNumber] = useState(1);
 
   useEffect(() => {
-    loadServices()
-      .then(setServices, (error: unknown) => {
-        console.warn(`Opening the stored data failed on attempt ${attemptNumber}`, error);
-        setHasFailed(true);
-      })
-      .finally(hideSplashScreen);
+    loadServices().then(setServices, (error: unknown) => {
+      console.warn(`Opening the stored data failed on attempt ${attemptNumber}`, error);
+      setHasFailed(true);
+    });
   }, [loadServices, attemptNumber]);
+
+  // iOS removes the splash screen at once, so hiding it before this render would show a blank window.
+  useEffect(() => {
+    if (services || hasFailed) hideSplashScreen();
+  }, [services, hasFailed]);
 
   /** Hides Retry, so that a double tap cannot open the database twice. */
   function retryLoading() {
