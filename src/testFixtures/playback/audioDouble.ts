@@ -1,7 +1,6 @@
 import { AndroidPlaylistDouble } from "./AndroidPlaylistDouble";
 import { IosPlaylistDouble } from "./IosPlaylistDouble";
-
-const WORD_DURATION_MS = 600;
+import { createWordPlayerDouble } from "./wordPlayerDouble";
 
 export const PLATFORMS = ["ios", "android"];
 
@@ -19,44 +18,6 @@ export function createAudioDouble({ platform = "ios", readUri }) {
     platform === "android" && players.size > 0
       ? undefined
       : listPlaylists().find((playlist) => playlist.lockScreenMetadata);
-
-  function createAudioPlayer(source, options) {
-    const listeners = new Set();
-    const player = {
-      source,
-      options,
-      positionMs: 0,
-      isAudible: false,
-      addListener(_eventName, listener) {
-        listeners.add(listener);
-        return { remove: () => listeners.delete(listener) };
-      },
-      emitStatus(overrides = {}) {
-        const status = {
-          playing: player.isAudible,
-          currentTime: player.positionMs / 1000,
-          duration: WORD_DURATION_MS / 1000,
-          error: null,
-          ...overrides,
-        };
-        void Promise.resolve().then(() => listeners.forEach((listener) => listener(status)));
-      },
-      play: () => void (player.isAudible = true),
-      pause() {
-        player.isAudible = false;
-        player.emitStatus();
-      },
-      release: () => players.delete(player),
-      advanceTime(elapsedMs) {
-        if (!player.isAudible) return;
-        player.positionMs = Math.min(player.positionMs + elapsedMs, WORD_DURATION_MS);
-        player.isAudible = player.positionMs < WORD_DURATION_MS;
-        player.emitStatus({ didJustFinish: !player.isAudible });
-      },
-    };
-    players.add(player);
-    return player;
-  }
 
   const audio = {
     audioMode: null,
@@ -81,7 +42,12 @@ export function createAudioDouble({ platform = "ios", readUri }) {
     pressPrevious: () => findRemoteTarget()?.pressPrevious(),
 
     deviceApis: {
-      createAudioPlayer,
+      createAudioPlayer(source, options) {
+        const onRelease = () => players.delete(player);
+        const player = createWordPlayerDouble({ platform, source, options, onRelease });
+        players.add(player);
+        return player;
+      },
       createAudioPlaylist(options) {
         const playlist = new Playlist(options, readUri);
         playlists.add(playlist);

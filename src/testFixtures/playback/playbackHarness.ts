@@ -2,6 +2,7 @@ import { setImmediate } from "node:timers/promises";
 
 import { buildLesson } from "../builders";
 import { createTestServices } from "../createTestServices";
+import { installFakeTimers } from "../fakeTimers";
 import { createMemoryKeyValueStorage } from "../memoryStorage";
 import { buildLessonAudio, computeSha256, readFrameLabel } from "./audioServerDouble";
 import { createMemoryAudioFileStore } from "./memoryAudioFileStore";
@@ -60,7 +61,7 @@ export async function createPlaybackHarness({
   audioFileStore = createMemoryAudioFileStore(),
   keyValueStorage = createMemoryKeyValueStorage(),
 } = {}) {
-  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] });
+  installFakeTimers();
   let time = 0;
   const services = await createTestServices({
     platform,

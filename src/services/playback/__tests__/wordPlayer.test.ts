@@ -4,8 +4,7 @@ import {
   silenceWarnings,
   START_MS,
 } from "@/src/testFixtures/playback/playbackHarness";
-
-const WORD_MS = 600;
+import { WORD_DURATION_MS } from "@/src/testFixtures/playback/wordPlayerDouble";
 
 silenceWarnings();
 
@@ -28,7 +27,7 @@ describe.each(PLATFORMS)("word player on %s", (platform) => {
     await app.startPlaying("a-1");
 
     void app.wordPlayer.play("hi");
-    await app.advance(2 * WORD_MS);
+    await app.advance(2 * WORD_DURATION_MS);
 
     expect(app.getAudibleSentenceId()).toBeNull();
   });
@@ -46,7 +45,7 @@ describe.each(PLATFORMS)("word player on %s", (platform) => {
     await app.advance(START_MS);
 
     act(app);
-    await app.advance(WORD_MS);
+    await app.advance(WORD_DURATION_MS);
 
     expect(await result).toBe(expectedResult);
     expect(app.audio.players.size).toBe(0);
@@ -73,7 +72,7 @@ describe.each(PLATFORMS)("word player on %s", (platform) => {
     await app.startPlaying("a-1");
     for (let wordCount = 0; wordCount < 100; wordCount++) {
       void app.wordPlayer.play("hi");
-      await app.advance(wordCount % 2 ? WORD_MS : START_MS);
+      await app.advance(wordCount % 2 ? WORD_DURATION_MS : START_MS);
     }
 
     app.audio.pressPlayPause();

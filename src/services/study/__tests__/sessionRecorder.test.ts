@@ -1,12 +1,12 @@
 import { sumRecentDays } from "@/src/domain/studyTime";
 import { createProgressRepository } from "@/src/storage/progressRepository";
 import { newWords } from "@/src/storage/schema";
+import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import { createStudyHarness, HOUR_MS, MINUTE_MS } from "@/src/testFixtures/studyHarness";
 
 const READER = { lessonId: "a", wordId: null };
 
-beforeEach(() => jest.useFakeTimers({ doNotFake: ["setImmediate", "nextTick", "queueMicrotask"] }));
-afterEach(() => jest.useRealTimers());
+beforeEach(installFakeTimers);
 
 async function getLastTwoDays({ listSessions, getTime }) {
   return sumRecentDays(await listSessions(), getTime())
