@@ -1,12 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { render, screen, userEvent, within } from "@testing-library/react-native";
+import { act, render, screen, userEvent, within } from "@testing-library/react-native";
 import { Text } from "react-native";
 
 import { SpellingScreen } from "@/src/components/spelling/SpellingScreen";
 import { ToastHost } from "@/src/components/toast/ToastHost";
 import { UnlockScreen } from "@/src/components/unlock/UnlockScreen";
 import { WordTestScreen } from "@/src/components/word-test/WordTestScreen";
+import { DOUBLE_TAP_TIMEOUT_MS } from "@/src/hooks/useIsWithinDoubleTap";
 
 import { createTestServices } from "./createTestServices";
 import { openMemoryConnection } from "./memoryStorage";
@@ -84,4 +85,11 @@ export function findEnabledButton(name) {
 
 export function getOptionButtons() {
   return within(screen.getByLabelText("Options")).getAllByRole("button");
+}
+
+/** Presses Next or See results, once the feedback accepts taps. */
+export async function leaveFeedback(user) {
+  const button = await screen.findByRole("button", { name: /^(Next|See results)$/ });
+  await act(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS));
+  await user.press(button);
 }

@@ -1,14 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildNewWord } from "@/src/testFixtures/builders";
+import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import {
   createPracticeServices,
   findEnabledButton,
   getButton,
+  leaveFeedback,
   renderPractice,
 } from "@/src/testFixtures/practiceScreens";
 
-/** Spells `correctWordIds` right, and gives up on `missedWordIds`. */
+beforeEach(installFakeTimers);
+
+/** Spells `correctWordIds` correctly, and presses Show answer for `missedWordIds`. */
 async function openSummary({ correctWordIds = [], missedWordIds = [], newWords = [] }) {
   const services = await createPracticeServices();
   for (const record of newWords) await services.newWordRepository.restoreNewWord(record);
@@ -21,7 +25,7 @@ async function openSummary({ correctWordIds = [], missedWordIds = [], newWords =
       .find(({ zh }) => screen.queryByRole("heading", { name: zh }));
     if (word) await user.paste(screen.getByLabelText("Your spelling"), word.text);
     await user.press(getButton(word ? "Check" : "Show answer"));
-    await user.press(await screen.findByRole("button", { name: /^(Next|See results)$/ }));
+    await leaveFeedback(user);
   }
   return { user, services };
 }

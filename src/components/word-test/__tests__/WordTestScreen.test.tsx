@@ -1,13 +1,13 @@
 import { act, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 
-import { DOUBLE_TAP_TIMEOUT_MS } from "@/src/hooks/useIsWithinDoubleTap";
 import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import {
   createPracticeServices,
   findEnabledButton,
   getButton,
   getOptionButtons,
+  leaveFeedback,
   renderPractice,
 } from "@/src/testFixtures/practiceScreens";
 
@@ -25,12 +25,6 @@ const getWrongOption = () =>
 const findNextButton = () => screen.findByRole("button", { name: "Next" });
 const unlockBook = (services) =>
   act(() => services.settingsStore.getState().updateSettings({ unlocked: true }));
-
-async function pressNext(user, name = "Next") {
-  const button = await screen.findByRole("button", { name });
-  await act(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS));
-  await user.press(button);
-}
 
 beforeEach(installFakeTimers);
 
@@ -74,10 +68,10 @@ test("asks a single word in each of the three types", async () => {
   const { user } = await openTest();
   const instructions = [];
 
-  for (const buttonName of ["Next", "Next", "See results"]) {
+  for (let index = 0; index < 3; index += 1) {
     instructions.push(screen.getByText(/^Choose/).children.join(""));
     await user.press(await findEnabledButton(RIGHT_OPTION));
-    await pressNext(user, buttonName);
+    await leaveFeedback(user);
   }
 
   expect(instructions.sort()).toEqual([
@@ -105,7 +99,7 @@ test("does not take the second tap on Next as an answer", async () => {
   const { user } = await openTest();
   await user.press(getButton(RIGHT_OPTION));
 
-  await pressNext(user);
+  await leaveFeedback(user);
 
   expect(getButton(RIGHT_OPTION)).toBeDisabled();
 });
@@ -122,7 +116,7 @@ test("does not take the second tap on an option as Next", async () => {
 test("keeps its position when a purchase completes", async () => {
   const { user, services } = await openTest();
   await user.press(getButton(RIGHT_OPTION));
-  await pressNext(user);
+  await leaveFeedback(user);
 
   await unlockBook(services);
 
@@ -132,7 +126,7 @@ test("keeps its position when a purchase completes", async () => {
 test("keeps the answers of a test that is closed midway", async () => {
   const { user, services } = await openTest();
   await user.press(getButton(RIGHT_OPTION));
-  await pressNext(user);
+  await leaveFeedback(user);
 
   await user.press(getButton("Close"));
 
