@@ -14,8 +14,8 @@ type FontStyle = { fontSize: number; lineHeight: number };
 
 /** The sizes of a lesson's English and Chinese lines, for this device and the text size setting. */
 export function useLessonTextStyle(): { en: FontStyle; zh: FontStyle } {
-  const { isCompact, isTablet } = useLayout();
-  const phoneFontSize = isCompact ? 19 : 21;
+  const { isSmallWindow, isTablet } = useLayout();
+  const phoneFontSize = isSmallWindow ? 19 : 21;
   const fontSize = (isTablet ? 25 : phoneFontSize) * TEXT_SIZE_SCALES[useSetting("textSize")];
   return { en: getFontStyle(fontSize), zh: getFontStyle(fontSize * 0.72) };
 }

@@ -14,6 +14,7 @@ import type { DictationItem } from "@/src/domain/dictation/dictationItems";
 import { countCorrectAnswers, type Answer } from "@/src/domain/practice/answers";
 import { usePracticeActivity } from "@/src/hooks/usePracticeActivity";
 import { spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 
 import { AnswerSheetRow } from "./AnswerSheetRow";
 
@@ -56,7 +57,12 @@ export function AnswerSheet({ items, isSaving, onSave }: Props) {
       </ScrollView>
       <PracticeFooter>
         <View style={styles.footer}>
-          <Text variant="heading" aria-live="polite" style={styles.tally}>
+          <Text
+            variant="heading"
+            aria-live="polite"
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+            style={styles.tally}
+          >
             {t("dictation.tally", {
               correctCount: countCorrectAnswers(answers),
               wrongCount: wrongIndexes.length,

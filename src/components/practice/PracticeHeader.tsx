@@ -8,6 +8,7 @@ import { ProgressBar } from "@/src/components/ui/ProgressBar";
 import { screenStyles } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import { spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 
 type Props = {
   /** 1-based. */
@@ -45,7 +46,12 @@ export function PracticeHeader({
         height={12}
         style={styles.bar}
       />
-      <Text aria-hidden variant="heading" style={styles.count}>
+      <Text
+        aria-hidden
+        variant="heading"
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        style={styles.count}
+      >
         {`${itemNumber} / ${totalCount}`}
       </Text>
     </View>

@@ -9,6 +9,7 @@ import { Text } from "@/src/components/ui/Text";
 import { useSetting, useUpdateSettings } from "@/src/hooks/useSettings";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useTheme } from "@/src/theme/useTheme";
 
 type Props = { isReciting: boolean };
@@ -26,7 +27,7 @@ export function ReaderHint({ isReciting }: Props) {
   return (
     <View style={styles.hint}>
       <Icon icon={Pointer} size={20} color={colors.brandStrong} />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE} style={styles.text}>
         {t(isReciting ? "reader.recitationHint" : "reader.lookupHint")}
       </Text>
       {!isReciting && (
@@ -53,5 +54,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.brandSoft,
   },
-  text: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs, fontWeight: "700" },
+  text: { flex: 1, paddingHorizontal: spacing.sm, paddingVertical: spacing.sm, fontWeight: "700" },
 }));

@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
@@ -29,14 +29,16 @@ export function SettingsRow({ icon, label, value, variant = "link", isBusy, onPr
       style={styles.row}
     >
       <Icon icon={icon} size={20} color={color} />
-      <Text variant="label" color={color} style={styles.label}>
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text variant="caption" isSecondary style={styles.value}>
-          {value}
+      <View style={styles.texts}>
+        <Text variant="label" color={color}>
+          {label}
         </Text>
-      )}
+        {value !== undefined && (
+          <Text variant="caption" isSecondary>
+            {value}
+          </Text>
+        )}
+      </View>
       {isBusy && <ActivityIndicator aria-hidden color={colors.secondaryText} />}
       {variant === "link" && <Icon icon={ChevronRight} size={18} color={colors.secondaryText} />}
     </Touchable>
@@ -52,6 +54,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  label: { flexGrow: 1, flexShrink: 1, marginLeft: spacing.xs },
-  value: { flexShrink: 1, textAlign: "right" },
+  // A value that does not fit beside the label moves below it.
+  texts: {
+    flex: 1,
+    marginLeft: spacing.xs,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+  },
 });

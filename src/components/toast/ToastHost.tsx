@@ -23,9 +23,9 @@ export function ToastHost() {
   const { colors } = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isCompact } = useLayout();
+  const { isSmallWindow } = useLayout();
   const isPlayerIdle = usePlayerState((state) => state.status === "idle");
-  const bottomOffset = isCompact && isPlayerIdle ? COMPACT_BOTTOM_OFFSET : BOTTOM_OFFSET;
+  const bottomOffset = isSmallWindow && isPlayerIdle ? COMPACT_BOTTOM_OFFSET : BOTTOM_OFFSET;
 
   useEffect(() => {
     if (!toast) return;
