@@ -14,11 +14,14 @@ import { spacing } from "@/src/theme/metrics";
 import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
 
+const SPACE_BEFORE_NUMBER = / (?=\d)/g;
+const NO_BREAK_SPACE = "\u00A0";
+
 export function HomeHeader() {
   const { t } = useTranslation();
   const { info } = useBook();
   const { isCompact } = useLayout();
-  const language = useLanguage();
+  const bookTitle = useLanguage() === "zh" ? info.titleZh : info.titleEn;
 
   return (
     <View style={styles.header}>
@@ -28,7 +31,7 @@ export function HomeHeader() {
           {t("common.appName")}
         </Text>
         <Text variant="caption" isSecondary maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}>
-          {language === "zh" ? info.titleZh : info.titleEn}
+          {bookTitle.replace(SPACE_BEFORE_NUMBER, NO_BREAK_SPACE)}
         </Text>
       </View>
       <TodayMinutes />
@@ -39,12 +42,15 @@ export function HomeHeader() {
 function TodayMinutes() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isCompact } = useLayout();
+  const { isCompact, isTablet } = useLayout();
+  // On a phone, the icon would wrap the longer English title of the book.
+  const isChinese = useLanguage() === "zh";
+  const isIconVisible = isTablet || (isChinese && !isCompact);
   const count = getStudyMinutes(useTodayStudySeconds() ?? 0);
 
   return (
     <Chip
-      icon={isCompact ? undefined : Clock}
+      icon={isIconVisible ? Clock : undefined}
       label={t("home.todayMinutes", { count })}
       onPress={() => navigation.navigate("Tabs", { screen: "Progress" })}
     />

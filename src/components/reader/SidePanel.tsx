@@ -24,6 +24,7 @@ type Props = {
 
 /** The right-hand column of the Reader on a wide tablet. */
 export function SidePanel({ lesson, lookup, areKeyWordsVisible, onLookUp, onCloseLookup }: Props) {
+  const { t } = useTranslation();
   const unitColors = useUnitColors(lesson.unit);
   const insets = useSafeAreaInsets();
   return (
@@ -33,6 +34,11 @@ export function SidePanel({ lesson, lookup, areKeyWordsVisible, onLookUp, onClos
       </View>
       {lookup && <WordPanel lookup={lookup} onClose={onCloseLookup} />}
       {!lookup && areKeyWordsVisible && <KeyWords lesson={lesson} onLookUp={onLookUp} />}
+      {!lookup && !areKeyWordsVisible && (
+        <Text variant="caption" isSecondary style={styles.notice}>
+          {t("reader.keyWordsHidden")}
+        </Text>
+      )}
     </View>
   );
 }
@@ -70,5 +76,6 @@ const styles = StyleSheet.create({
   panel: { width: 400, padding: spacing.lg, gap: spacing.md },
   cover: { alignItems: "center", padding: spacing.sm, borderRadius: radii.card },
   keyWords: { padding: spacing.sm, gap: spacing.sm },
+  notice: { textAlign: "center" },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
 });

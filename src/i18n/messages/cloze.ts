@@ -19,7 +19,7 @@ export const en = {
   lessonComplete: "Lesson 100%",
   tryAgain: "Try again",
   leaveTitle: "Leave the cloze?",
-  leaveMessage: "Your answers are saved only when you submit them.",
+  leaveMessage: "Your answers won't be saved.",
   leave: "Leave",
   stay: "Keep going",
 };

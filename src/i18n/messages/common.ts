@@ -60,7 +60,7 @@ export const zh: Translation<typeof en> = {
   notStarted: "未开始",
   saveFailed: "没有保存成功。请检查设备的存储空间，再试一次。",
   startupErrorTitle: "暂时打不开学习记录",
-  startupErrorMessage: "记录都还在。请检查设备的存储空间，然后重试。",
+  startupErrorMessage: "记录都还在，请检查存储空间后重试。",
   crashTitle: "出了点小问题",
   crashMessage: "学习记录都还在，点“重试”继续吧。",
   tabs: {

@@ -38,7 +38,7 @@ export const en = {
   next: "Next word",
   audioFailed: "The word didn't play. Tap Play to try again.",
   finishedTitle: "All read!",
-  finishedMessage: "Look over what you wrote, then check it, or ask a parent to.",
+  finishedMessage: "Now check your words, or ask a parent to.",
   listenAgain: "Listen again",
   showAnswers: "Check answers",
   answerSheet: "Answers",

@@ -2,7 +2,7 @@ import type { Translation } from "../translation";
 
 export const en = {
   search: "Search the dictionary",
-  searchPlaceholder: "Search in English or Chinese",
+  searchPlaceholder: "English or Chinese",
   clearSearch: "Clear the search",
   resultCount_one: "{{count}} word found",
   resultCount: "{{count}} words found",

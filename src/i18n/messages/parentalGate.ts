@@ -2,7 +2,7 @@ import type { Translation } from "../translation";
 
 export const en = {
   title: "Ask a parent",
-  instruction: "Parents: enter these numbers from last to first.",
+  instruction: "Enter the numbers from last to first.",
   wrongAnswer: "That's not it. Here is a new set.",
   entry: "Entered: {{digits}}",
   emptyEntry: "Nothing entered yet",

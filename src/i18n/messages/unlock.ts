@@ -28,11 +28,11 @@ export const en = {
     },
     unavailable: {
       title: "The store isn't available",
-      message: "Purchases can't be made here right now. The free lessons stay open.",
+      message: "You can carry on with the free lessons.",
     },
     nothingToRestore: {
       title: "No purchase to restore",
-      message: "Check that this device uses the store account that paid.",
+      message: "Sign in to the store account that paid.",
     },
     notSaved: {
       title: "Paid, but not saved on this device",
