@@ -10,7 +10,7 @@ import { useBook } from "@/src/hooks/useBook";
 import { useLessonTextStyle } from "@/src/hooks/useLessonTextStyle";
 import { radii, spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
-import { useTheme, useUnitColors } from "@/src/theme/useTheme";
+import { lightTheme, ThemeContext, useUnitColors } from "@/src/theme/useTheme";
 
 type Props = {
   sentence: Sentence;
@@ -53,9 +53,8 @@ export function SentenceFrame({ sentence, isHighlighted, isTranslationVisible, c
   );
 }
 
-/** The mascot stands for the narrator. */
+/** The mascot stands for the narrator. Like the characters, it is the same in both themes. */
 function Speaker({ sentence }: Pick<Props, "sentence">) {
-  const { colors } = useTheme();
   const book = useBook();
   const { isCompact, isTablet } = useLayout();
   const phoneSize = isCompact ? 28 : 34;
@@ -65,10 +64,10 @@ function Speaker({ sentence }: Pick<Props, "sentence">) {
     return <CharacterAvatar face={book.getCharacter(sentence.speakerId).face} size={size} />;
   }
   return (
-    <View
-      style={[styles.narrator, { width: size, height: size, backgroundColor: colors.brandSoft }]}
-    >
-      <Oriole size={size * 0.76} />
+    <View style={[styles.narrator, { width: size, height: size }]}>
+      <ThemeContext value={lightTheme}>
+        <Oriole size={size * 0.76} />
+      </ThemeContext>
     </View>
   );
 }
@@ -76,6 +75,11 @@ function Speaker({ sentence }: Pick<Props, "sentence">) {
 const styles = StyleSheet.create({
   frame: { flexDirection: "row", gap: spacing.md, padding: spacing.md, borderRadius: radii.card },
   compactFrame: { gap: spacing.sm, padding: spacing.sm, borderRadius: radii.md },
-  narrator: { borderRadius: radii.pill, alignItems: "center", justifyContent: "center" },
+  narrator: {
+    borderRadius: radii.pill,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: lightTheme.colors.brandSoft,
+  },
   lines: { flex: 1, gap: spacing.xxs, minHeight: 32 },
 });

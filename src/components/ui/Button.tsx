@@ -39,7 +39,8 @@ export function Button({
   style,
 }: Props) {
   const theme = useTheme();
-  const { background, foreground, border } = colors ?? getVariantColors(theme.colors)[variant];
+  const { background, foreground, border } =
+    colors ?? getVariantColors(theme.colors, disabled)[variant];
 
   return (
     <Touchable
@@ -69,9 +70,12 @@ export function Button({
   );
 }
 
-function getVariantColors(colors: Colors): Record<ButtonVariant, ButtonColors> {
+function getVariantColors(colors: Colors, disabled = false): Record<ButtonVariant, ButtonColors> {
   return {
-    primary: { background: colors.brand, foreground: colors.onBrand },
+    // Dimmed over the dark canvas, the brand colour turns brown.
+    primary: disabled
+      ? { background: colors.outline, foreground: colors.text }
+      : { background: colors.brand, foreground: colors.onBrand },
     outline: { background: colors.card, foreground: colors.text, border: colors.divider },
     plain: { background: "transparent", foreground: colors.secondaryText },
     danger: { background: colors.wrong, foreground: colors.onStatus },
