@@ -22,6 +22,7 @@ export function ReaderHeader({ lesson, isEnglishHidden, children }: Props) {
 
   return (
     <NavigationHeader
+      isFullWidth
       title={readingMode === "zh" ? lesson.titleZh : lesson.title}
       subtitle={readingMode === "both" ? `${unitName} · ${lesson.titleZh}` : unitName}
     >

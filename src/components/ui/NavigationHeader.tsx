@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/src/theme/metrics";
+import { MAX_COLUMN_WIDTH, spacing } from "@/src/theme/metrics";
 import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
 
@@ -14,17 +14,19 @@ import { Text } from "./Text";
 type Props = {
   title: string;
   subtitle?: string;
+  /** By default, the header is as wide as `screenStyles.column`. */
+  isFullWidth?: boolean;
   /** Controls at the trailing edge. */
   children?: ReactNode;
 };
 
 /** The header of a pushed screen. */
-export function NavigationHeader({ title, subtitle, children }: Props) {
+export function NavigationHeader({ title, subtitle, isFullWidth, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact } = useLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !isFullWidth && styles.column]}>
       <IconButton
         icon={ChevronLeft}
         size={26}
@@ -63,5 +65,6 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     paddingRight: spacing.sm,
   },
+  column: { width: "100%", maxWidth: MAX_COLUMN_WIDTH, alignSelf: "center" },
   titles: { flex: 1 },
 });
