@@ -10,8 +10,9 @@ const LAYOUT_DELAY_MS = 500;
 // The steps of the next state run at the last size.
 const VIEWPORTS = [
   { width: 320, height: 568 },
-  { width: 820, height: 1180 },
+  { width: 844, height: 390 },
   { width: 1180, height: 820 },
+  { width: 820, height: 1180 },
   { width: 390, height: 844 },
 ];
 const { reader, speaking, cloze } = STATE_SEQUENCES;

@@ -42,6 +42,7 @@ export const lightColors = {
   wrongSoft: "#FDE7E4",
   onStatus: "#FFFFFF",
   scrim: "#23201A73",
+  shadow: "#23201A1F",
 };
 
 export type Colors = typeof lightColors;
@@ -71,6 +72,7 @@ export const darkColors: Colors = {
   wrongSoft: "#44201B",
   onStatus: "#16140F",
   scrim: "#000000A6",
+  shadow: "#00000080",
 };
 
 /** One hue, from its lightest shade to its darkest. */

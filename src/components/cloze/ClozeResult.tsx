@@ -12,6 +12,7 @@ import { getGrade } from "@/src/domain/practice/grade";
 import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useLessonProgress } from "@/src/hooks/useLessonProgress";
 import { spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
 import { useUnitColors } from "@/src/theme/useTheme";
 
@@ -36,7 +37,15 @@ export function ClozeResult({ lesson, answers, onRestart, onExit }: Props) {
   useAnnouncement(countLabel);
 
   return (
-    <PracticeFooter backgroundColor={unitColors.soft}>
+    <PracticeFooter
+      backgroundColor={unitColors.soft}
+      actions={
+        <ResultButtons
+          secondary={{ label: t("cloze.tryAgain"), onPress: onRestart }}
+          primary={{ label: t("common.done"), onPress: onExit }}
+        />
+      }
+    >
       <View style={styles.result}>
         <Oriole pose={starCount >= 2 ? "cheering" : "singing"} size={isCompact ? 64 : 96} />
         <View style={styles.texts}>
@@ -49,15 +58,15 @@ export function ClozeResult({ lesson, answers, onRestart, onExit }: Props) {
           <Text variant="label" color={unitColors.strong}>
             {countLabel}
           </Text>
-          <Text variant="caption" color={unitColors.strong}>
+          <Text
+            variant="caption"
+            color={unitColors.strong}
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+          >
             {`${t("cloze.bestScore", { score: bestScore })} · ${t("cloze.lessonComplete")}`}
           </Text>
         </View>
       </View>
-      <ResultButtons
-        secondary={{ label: t("cloze.tryAgain"), onPress: onRestart }}
-        primary={{ label: t("common.done"), onPress: onExit }}
-      />
     </PracticeFooter>
   );
 }

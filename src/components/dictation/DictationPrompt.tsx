@@ -11,6 +11,8 @@ import type { UnitColors } from "@/src/theme/colors";
 import { radii, spacing } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
 
+const MIN_HINT_WIDTH = 200;
+
 type Props = {
   item: DictationItem;
   state: DictationState;
@@ -21,13 +23,19 @@ type Props = {
 /** Shows no English, in its text or its labels. */
 export function DictationPrompt({ item, state, colors, isHintVisible }: Props) {
   const { t } = useTranslation();
-  const { isCompact, isTablet } = useLayout();
+  const { isCompact, isLandscapePhone, isTablet } = useLayout();
   const { phase, itemIndex, remainingSeconds } = state;
   const ringSize = isCompact ? 148 : isTablet ? 280 : 240;
   const percent = phase === "writing" ? (100 * remainingSeconds) / item.writingSeconds : 100;
 
   return (
-    <View style={[styles.prompt, isCompact && styles.compactPrompt]}>
+    <View
+      style={[
+        styles.prompt,
+        isCompact && styles.compactPrompt,
+        isLandscapePhone && styles.landscapePrompt,
+      ]}
+    >
       <ProgressRing
         percent={phase === "paused" ? 0 : percent}
         size={ringSize}
@@ -43,16 +51,18 @@ export function DictationPrompt({ item, state, colors, isHintVisible }: Props) {
           <Oriole pose={getPose(state)} size={ringSize * 0.62} />
         </View>
       </ProgressRing>
-      <View>
-        <Text role="heading" variant={isCompact ? "display" : "hero"} style={styles.centred}>
-          {t("dictation.wordNumber", { number: itemIndex + 1 })}
-        </Text>
-        <Text variant="heading" color={colors.main} style={styles.centred}>
-          {t(`dictation.phases.${phase}`, { seconds: remainingSeconds })}
-        </Text>
-      </View>
-      <View style={styles.hintSlot}>
-        {(isHintVisible || item.hasHomophone) && <Hint item={item} />}
+      <View style={[styles.prompt, isCompact && styles.compactPrompt, styles.texts]}>
+        <View>
+          <Text role="heading" variant={isCompact ? "display" : "hero"} style={styles.centred}>
+            {t("dictation.wordNumber", { number: itemIndex + 1 })}
+          </Text>
+          <Text variant="heading" color={colors.main} style={styles.centred}>
+            {t(`dictation.phases.${phase}`, { seconds: remainingSeconds })}
+          </Text>
+        </View>
+        <View style={[styles.hintSlot, isLandscapePhone && styles.landscapeHintSlot]}>
+          {(isHintVisible || item.hasHomophone) && <Hint item={item} />}
+        </View>
       </View>
     </View>
   );
@@ -87,9 +97,12 @@ function getPose(state: DictationState): OriolePose {
 const styles = StyleSheet.create({
   prompt: { alignItems: "center", gap: spacing.xl },
   compactPrompt: { gap: spacing.md },
+  landscapePrompt: { flexDirection: "row", justifyContent: "center", gap: spacing.xxl },
+  texts: { maxWidth: "100%", flexShrink: 1 },
   disc: { borderRadius: radii.pill, alignItems: "center", justifyContent: "center" },
   centred: { textAlign: "center" },
   // Reserved while empty, so that a hint does not move the rest.
   hintSlot: { minHeight: 96, maxWidth: "100%" },
-  hint: { minWidth: 200, paddingVertical: spacing.md, paddingHorizontal: spacing.xl },
+  landscapeHintSlot: { minHeight: 0, minWidth: MIN_HINT_WIDTH },
+  hint: { minWidth: MIN_HINT_WIDTH, paddingVertical: spacing.md, paddingHorizontal: spacing.xl },
 });

@@ -18,6 +18,7 @@ import { useOpenLesson } from "@/src/hooks/useOpenLesson";
 import { useLessonPlayer } from "@/src/hooks/usePlayer";
 import { useSetting } from "@/src/hooks/useSettings";
 import { radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
 import { useTheme, useUnitColors } from "@/src/theme/useTheme";
 
@@ -27,7 +28,9 @@ export function ContinueCard() {
   const { lessons } = useBook();
   const isUnlocked = useSetting("unlocked");
   const progressByLessonId = useProgressByLessonId();
-  if (!progressByLessonId) return <View style={styles.card} />;
+  const { isLandscapePhone } = useLayout();
+  if (!progressByLessonId)
+    return <View style={[styles.card, isLandscapePhone && styles.landscapeCard]} />;
 
   const resumePoint = findResumePoint(lessons, progressByLessonId, { isUnlocked });
   return resumePoint && <ResumeCard {...resumePoint} progressByLessonId={progressByLessonId} />;
@@ -39,7 +42,7 @@ function ResumeCard({ lesson, sentenceIndex, progressByLessonId }: ResumeCardPro
   const { t } = useTranslation();
   const { colors } = useTheme();
   const unitColors = useUnitColors(lesson.unit);
-  const { isCompact, isTablet } = useLayout();
+  const { isCompact, isLandscapePhone, isTablet } = useLayout();
   const openLesson = useOpenLesson();
   const { playLesson } = useLessonPlayer();
 
@@ -47,6 +50,7 @@ function ResumeCard({ lesson, sentenceIndex, progressByLessonId }: ResumeCardPro
   const count = lesson.sentenceIds.length;
   const unstartedLabel = t(progressByLessonId.size > 0 ? "home.upNextLabel" : "home.startLabel");
   const phoneCoverWidth = isCompact ? 92 : 128;
+  const rowStyle = [styles.row, isLandscapePhone && styles.landscapeRow];
 
   function resumeLesson() {
     playLesson(lesson.id, lesson.sentenceIds[sentenceIndex] ?? null);
@@ -55,11 +59,20 @@ function ResumeCard({ lesson, sentenceIndex, progressByLessonId }: ResumeCardPro
 
   return (
     <View
-      style={[styles.card, isTablet && styles.tabletCard, { backgroundColor: unitColors.soft }]}
+      style={[
+        styles.card,
+        isTablet && styles.tabletCard,
+        isLandscapePhone && styles.landscapeCard,
+        { backgroundColor: unitColors.soft },
+      ]}
     >
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <View style={styles.texts}>
-          <Text variant="tag" color={unitColors.strong}>
+          <Text
+            variant="tag"
+            maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+            color={unitColors.strong}
+          >
             {progress ? t("home.continueLabel") : unstartedLabel}
             {" · "}
             {t("common.unit", { number: lesson.unit })}
@@ -80,7 +93,7 @@ function ResumeCard({ lesson, sentenceIndex, progressByLessonId }: ResumeCardPro
           width={isTablet ? 168 : phoneCoverWidth}
         />
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <ProgressBar
           percent={getLessonPercent(lesson, progress)}
           color={unitColors.main}
@@ -108,6 +121,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   tabletCard: { paddingHorizontal: spacing.xl },
+  landscapeCard: { minHeight: 112, flexDirection: "row", gap: spacing.xl },
+  landscapeRow: { flex: 1 },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   texts: { flex: 1, gap: spacing.xs },
   progress: { flex: 1 },

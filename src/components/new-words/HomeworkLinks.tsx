@@ -11,9 +11,10 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import { useIncorrectWordIds } from "@/src/hooks/useIncorrectWords";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 import { useTheme } from "@/src/theme/useTheme";
 
-/** Two fit in a row of `PracticeCards`. */
+/** Two fit in a row of `PracticeCards`, or four on a phone in landscape. */
 export function HomeworkLinks() {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -41,11 +42,12 @@ function Link({ icon, title, count = 0, onPress }: LinkProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { isLandscapePhone } = useLayout();
   return (
     <Touchable
       aria-label={count > 0 ? `${title}, ${t("newWords.wordCount", { count })}` : title}
       onPress={onPress}
-      style={styles.link}
+      style={[styles.link, isLandscapePhone && styles.landscapeLink]}
     >
       <Icon icon={icon} size={20} />
       <View style={styles.texts}>
@@ -75,5 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.md,
     backgroundColor: colors.card,
   },
+  landscapeLink: { flexBasis: "20%", borderRadius: radii.card },
   texts: { flex: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs + spacing.xxs },
 }));

@@ -17,13 +17,18 @@ type Props = {
   onPress: () => void;
 };
 
-/** Two fit in a row of `PracticeCards`. */
+/** Two fit in a row of `PracticeCards`, or four on a phone in landscape. */
 export function PracticeCard({ icon, title, description, colors, onPress }: Props) {
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscapePhone } = useLayout();
   return (
     <Touchable
       onPress={onPress}
-      style={[styles.card, isCompact && styles.compactCard, { backgroundColor: colors.soft }]}
+      style={[
+        styles.card,
+        isCompact && styles.compactCard,
+        isLandscapePhone && styles.landscapeCard,
+        { backgroundColor: colors.soft },
+      ]}
     >
       <Icon icon={icon} size={isCompact ? 22 : 28} color={colors.strong} />
       <Text
@@ -34,7 +39,7 @@ export function PracticeCard({ icon, title, description, colors, onPress }: Prop
       >
         {title}
       </Text>
-      <Text variant="caption" color={colors.strong}>
+      <Text variant="caption" maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE} color={colors.strong}>
         {description}
       </Text>
     </Touchable>
@@ -43,7 +48,8 @@ export function PracticeCard({ icon, title, description, colors, onPress }: Prop
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: "40%", padding: spacing.lg, borderRadius: radii.card },
-  compactCard: { paddingVertical: spacing.md },
+  compactCard: { paddingVertical: spacing.md, paddingRight: spacing.sm },
+  landscapeCard: { flexBasis: "20%" },
   title: { marginTop: spacing.md },
   compactTitle: { marginTop: spacing.xs },
 });

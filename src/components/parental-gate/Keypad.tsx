@@ -6,15 +6,18 @@ import { Touchable } from "@/src/components/ui/Touchable";
 import { GATE_DIGITS, type GateDigit } from "@/src/domain/parentalGate";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 
-const COLUMN_COUNT = 3;
+const PORTRAIT_COLUMN_COUNT = 3;
 
 type Props = { onPressDigit: (digit: GateDigit) => void };
 
 export function Keypad({ onPressDigit }: Props) {
   const styles = useStyles();
-  return chunk(GATE_DIGITS, COLUMN_COUNT).map((digits) => (
-    <View key={digits.join()} style={styles.row}>
+  const { isLandscapePhone } = useLayout();
+  const columnCount = isLandscapePhone ? GATE_DIGITS.length : PORTRAIT_COLUMN_COUNT;
+  return chunk(GATE_DIGITS, columnCount).map((digits) => (
+    <View key={digits.join()} style={[styles.row, isLandscapePhone && styles.landscapeRow]}>
       {digits.map((digit) => (
         <Touchable key={digit} style={styles.key} onPress={() => onPressDigit(digit)}>
           <Text variant="title">{digit}</Text>
@@ -26,6 +29,7 @@ export function Keypad({ onPressDigit }: Props) {
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", gap: spacing.sm },
+  landscapeRow: { gap: spacing.xs },
   key: {
     flex: 1,
     minHeight: MIN_TOUCH_TARGET,

@@ -27,11 +27,12 @@ export function PlayerPanel({ lesson, onPlay }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const unitColors = useUnitColors(lesson.unit);
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscapePhone } = useLayout();
   const insets = useSafeAreaInsets();
   const { toggle, playPrevious, playNext } = useLessonPlayer();
   const status = useLessonStatus(lesson.id);
   const hasNextSentence = useHasNextSentence();
+  const gap = isCompact ? spacing.xxs : spacing.sm;
   const isIdle = status === "idle";
   const skipIconProps = { size: 26, color: colors.onPlayer, fill: colors.onPlayer };
 
@@ -41,37 +42,42 @@ export function PlayerPanel({ lesson, onPlay }: Props) {
         styles.panel,
         isCompact && styles.compactPanel,
         {
+          gap,
           backgroundColor: unitColors.player,
           paddingBottom: Math.max(insets.bottom, isCompact ? spacing.xs : spacing.md),
         },
       ]}
     >
       <ShadowingCue lesson={lesson} />
-      <PositionRow lesson={lesson} />
-      <View style={styles.controls}>
-        <PlayModeButton />
-        <IconButton
-          icon={SkipBack}
-          {...skipIconProps}
-          label={t("player.previous")}
-          disabled={isIdle}
-          onPress={playPrevious}
-        />
-        <PlayButton
-          status={status}
-          size={isCompact ? 52 : 64}
-          color={unitColors.player}
-          backgroundColor={colors.onPlayer}
-          onPress={isIdle ? onPlay : toggle}
-        />
-        <IconButton
-          icon={SkipForward}
-          {...skipIconProps}
-          label={t("player.next")}
-          disabled={isIdle || !hasNextSentence}
-          onPress={playNext}
-        />
-        <SpeedButton />
+      <View style={isLandscapePhone ? styles.landscapeRow : { gap }}>
+        <View style={isLandscapePhone && styles.landscapePosition}>
+          <PositionRow lesson={lesson} />
+        </View>
+        <View style={[styles.controls, isLandscapePhone && styles.landscapeControls]}>
+          <PlayModeButton />
+          <IconButton
+            icon={SkipBack}
+            {...skipIconProps}
+            label={t("player.previous")}
+            disabled={isIdle}
+            onPress={playPrevious}
+          />
+          <PlayButton
+            status={status}
+            size={isCompact ? 52 : 64}
+            color={unitColors.player}
+            backgroundColor={colors.onPlayer}
+            onPress={isIdle ? onPlay : toggle}
+          />
+          <IconButton
+            icon={SkipForward}
+            {...skipIconProps}
+            label={t("player.next")}
+            disabled={isIdle || !hasNextSentence}
+            onPress={playNext}
+          />
+          <SpeedButton />
+        </View>
       </View>
     </View>
   );
@@ -81,11 +87,13 @@ const styles = StyleSheet.create({
   panel: {
     paddingTop: spacing.md,
     paddingHorizontal: spacing.sm,
-    gap: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  compactPanel: { paddingTop: spacing.sm, gap: spacing.xxs },
+  compactPanel: { paddingTop: spacing.sm },
+  landscapeRow: { flexDirection: "row", alignItems: "center" },
+  landscapePosition: { flex: 1 },
+  landscapeControls: { width: 360 },
   controls: {
     width: "100%",
     maxWidth: MAX_COLUMN_WIDTH,

@@ -37,12 +37,13 @@ export function AnswerFeedback({ word, correctText, isCorrect, isLastItem, onNex
     ? t("practice.rightTitle")
     : t("practice.rightAnswerIs", { answer: correctText });
   useAnnouncement(announcement);
+  const nextLabel = t(isLastItem ? "practice.seeResults" : "practice.next");
   // On a small phone this panel appears under the finger. Disabling Next would make it blink.
   const pointerEvents = useIsWithinDoubleTap() ? "none" : "auto";
 
   return (
     <Animated.View entering={FadeInDown.duration(MOTION_DURATION_MS)} style={{ pointerEvents }}>
-      <PracticeFooter>
+      <PracticeFooter actions={<Button label={nextLabel} onPress={onNext} />}>
         <View style={styles.row}>
           {!isCompact && <Oriole pose={isCorrect ? "singing" : "reading"} size={72} />}
           <View style={styles.texts}>
@@ -59,7 +60,6 @@ export function AnswerFeedback({ word, correctText, isCorrect, isLastItem, onNex
             </Touchable>
           </View>
         </View>
-        <Button label={t(isLastItem ? "practice.seeResults" : "practice.next")} onPress={onNext} />
       </PracticeFooter>
     </Animated.View>
   );

@@ -10,24 +10,30 @@ import { useLayout } from "@/src/theme/useLayout";
 type Props = {
   /** Defaults to the card colour. */
   backgroundColor?: string;
+  /** Buttons below the content, or beside it on a phone in landscape. */
+  actions?: ReactNode;
   children: ReactNode;
 };
 
 /** The panel at the bottom of a practice screen. */
-export function PracticeFooter({ backgroundColor, children }: Props) {
+export function PracticeFooter({ backgroundColor, actions, children }: Props) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const padding = useLayout().isCompact ? spacing.md : spacing.lg;
+  const { isCompact, isLandscapePhone } = useLayout();
+  const padding = isCompact ? spacing.md : spacing.lg;
+  const gap = padding - spacing.xs;
   return (
     <View
       style={[
         screenStyles.column,
         styles.panel,
-        { paddingTop: padding, paddingBottom: bottom + padding, gap: padding - spacing.xs },
+        isLandscapePhone && styles.landscapePanel,
+        { paddingTop: padding, paddingBottom: bottom + padding, gap },
         backgroundColor !== undefined && { backgroundColor },
       ]}
     >
-      {children}
+      <View style={[{ gap }, isLandscapePhone && styles.landscapeContent]}>{children}</View>
+      {actions && <View style={isLandscapePhone && styles.landscapeActions}>{actions}</View>}
     </View>
   );
 }
@@ -37,6 +43,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: `0 -1px 0 ${colors.divider}`,
+    boxShadow: `0 0 0 1px ${colors.divider}, 0 -2px 16px ${colors.shadow}`,
   },
+  landscapePanel: { flexDirection: "row", alignItems: "center" },
+  landscapeContent: { flex: 1 },
+  landscapeActions: { width: "40%", marginLeft: spacing.md },
 }));

@@ -17,7 +17,7 @@ type Props = { progressByLessonId: ProgressByLessonId; totalSeconds: number };
 export function BookSummaryCard({ progressByLessonId, totalSeconds }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscapePhone } = useLayout();
   const { lessons } = useBook();
   const { percent, finishedLessonCount } = summarizeBook(lessons, progressByLessonId);
 
@@ -28,7 +28,7 @@ export function BookSummaryCard({ progressByLessonId, totalSeconds }: Props) {
           <Text variant="title" maxFontSizeMultiplier={1.2}>{`${percent}%`}</Text>
         </ProgressRing>
       </View>
-      <View style={[styles.totals, isTablet && styles.tabletTotals]}>
+      <View style={[styles.totals, (isTablet || isLandscapePhone) && styles.totalsRow]}>
         <Total
           label={t("progress.totalTime")}
           value={getStudyMinutes(totalSeconds)}
@@ -63,6 +63,6 @@ function Total({ label, value, suffix }: { label: string; value: number; suffix:
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: spacing.xl },
   totals: { flex: 1, gap: spacing.xxs },
-  tabletTotals: { flexDirection: "row", justifyContent: "space-evenly" },
+  totalsRow: { flexDirection: "row", justifyContent: "space-evenly" },
   valueRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", gap: spacing.xs },
 });

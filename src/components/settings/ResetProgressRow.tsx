@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { GateChallenge } from "@/src/components/parental-gate/GateChallenge";
-import { Button } from "@/src/components/ui/Button";
+import { ConfirmButtons } from "@/src/components/ui/ConfirmButtons";
 import { Dialog } from "@/src/components/ui/Dialog";
 import { useResetProgress } from "@/src/hooks/useResetProgress";
 
@@ -44,14 +44,11 @@ export function ResetProgressRow() {
         {isConfirmed ? (
           <GateChallenge onPass={passGate} onCancel={closeDialog} />
         ) : (
-          <>
-            <Button
-              variant="danger"
-              label={t("settings.confirmReset")}
-              onPress={() => setIsConfirmed(true)}
-            />
-            <Button variant="outline" label={t("common.cancel")} onPress={closeDialog} />
-          </>
+          <ConfirmButtons
+            confirmLabel={t("settings.confirmReset")}
+            onConfirm={() => setIsConfirmed(true)}
+            onCancel={closeDialog}
+          />
         )}
       </Dialog>
     </>

@@ -27,7 +27,7 @@ export function SpellingView({
   onNext,
 }: PracticeItemProps<Word>) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isTall } = useLayout();
   const attempts = useSpellingAttempts(word, onRespond);
   const { wrongInputs } = attempts;
 
@@ -38,6 +38,7 @@ export function SpellingView({
         contentContainerStyle={[
           screenStyles.column,
           isCompact ? styles.compactContent : styles.content,
+          isTall && styles.tallContent,
         ]}
       >
         {!isCompact && (
@@ -96,5 +97,6 @@ export function SpellingView({
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md, gap: spacing.lg },
   compactContent: { paddingBottom: spacing.sm, gap: spacing.sm },
+  tallContent: { paddingTop: 120, gap: spacing.xxl },
   input: { gap: spacing.xs },
 });

@@ -1,31 +1,19 @@
-import { useTranslation } from "react-i18next";
+import type { ComponentProps } from "react";
 
-import { Button } from "./Button";
+import { ConfirmButtons } from "./ConfirmButtons";
 import { Dialog } from "./Dialog";
 
-type Props = {
+type Props = ComponentProps<typeof ConfirmButtons> & {
   isOpen: boolean;
   title: string;
   message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  onConfirm: () => void;
-  onCancel: () => void;
 };
 
 /** Asks before an action that loses something. */
-export function ConfirmDialog({
-  confirmLabel,
-  cancelLabel,
-  onConfirm,
-  onCancel,
-  ...dialog
-}: Props) {
-  const { t } = useTranslation();
+export function ConfirmDialog({ isOpen, title, message, ...buttonProps }: Props) {
   return (
-    <Dialog {...dialog} onClose={onCancel}>
-      <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-      <Button variant="outline" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+    <Dialog isOpen={isOpen} title={title} message={message} onClose={buttonProps.onCancel}>
+      <ConfirmButtons {...buttonProps} />
     </Dialog>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { radii, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 
 import { Text } from "./Text";
 
@@ -19,6 +20,7 @@ type Props = {
 
 export function Dialog({ isOpen, title, message, onClose, children }: Props) {
   const styles = useStyles();
+  const { isLandscapePhone } = useLayout();
   const isMotionReduced = useReducedMotion();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -34,7 +36,13 @@ export function Dialog({ isOpen, title, message, onClose, children }: Props) {
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim} onAccessibilityEscape={onClose}>
         <ScrollView contentContainerStyle={styles.centre} keyboardShouldPersistTaps="handled">
-          <View style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
+          <View
+            style={[
+              styles.dialog,
+              isLandscapePhone && styles.landscapeDialog,
+              { marginTop: top, marginBottom: bottom },
+            ]}
+          >
             <Text role="heading" variant="title">
               {title}
             </Text>
@@ -56,7 +64,10 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xl,
     gap: spacing.sm,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  landscapeDialog: { maxWidth: 600, paddingVertical: spacing.md, gap: spacing.xs },
   content: { marginTop: spacing.sm, gap: spacing.sm },
 }));

@@ -17,23 +17,39 @@ type Props = {
 };
 
 export function EmptyState({ pose, title, message, children }: Props) {
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscapePhone } = useLayout();
+  const textStyle = !isLandscapePhone && styles.centredText;
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isLandscapePhone && styles.landscapeRow]}>
       <Oriole pose={pose} size={isCompact ? 96 : 132} />
-      <Text role="heading" variant="title" style={styles.text}>
-        {title}
-      </Text>
-      <Text isSecondary style={styles.text}>
-        {message}
-      </Text>
-      {children && <View style={styles.actions}>{children}</View>}
+      <View style={[styles.content, isLandscapePhone && styles.landscapeContent]}>
+        <Text role="heading" variant="title" style={textStyle}>
+          {title}
+        </Text>
+        <Text isSecondary style={textStyle}>
+          {message}
+        </Text>
+        {children && (
+          <View style={[styles.actions, isLandscapePhone && styles.landscapeActions]}>
+            {children}
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: "center", padding: spacing.xl, gap: spacing.sm },
-  text: { textAlign: "center", maxWidth: 380 },
+  landscapeRow: {
+    flexDirection: "row",
+    justifyContent: "center",
+    paddingVertical: spacing.md,
+    gap: spacing.xl,
+  },
+  content: { width: "100%", maxWidth: 440, alignItems: "center", gap: spacing.sm },
+  landscapeContent: { width: "auto", flexShrink: 1, alignItems: "flex-start" },
+  centredText: { textAlign: "center" },
   actions: { marginTop: spacing.md, minWidth: 180, gap: spacing.sm },
+  landscapeActions: { marginTop: spacing.xs, flexDirection: "row", flexWrap: "wrap" },
 });

@@ -16,7 +16,13 @@ export function PurchasePanel() {
   const { price, pendingAction, errorReason } = flow;
   const statusKey = getStatusKey(flow);
 
-  if (flow.isUnavailable) return <PurchaseError reason="unavailable" />;
+  if (flow.isUnavailable) {
+    return (
+      <View style={styles.panel}>
+        <PurchaseError reason="unavailable" />
+      </View>
+    );
+  }
   return (
     <View style={styles.panel}>
       {errorReason ? (

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import X from "lucide-react-native/icons/x";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Button } from "@/src/components/ui/Button";
@@ -11,7 +11,9 @@ import { Screen, screenStyles } from "@/src/components/ui/Screen";
 import { useBook } from "@/src/hooks/useBook";
 import { usePendingPurchaseAction } from "@/src/hooks/usePurchase";
 import { useSetting } from "@/src/hooks/useSettings";
+import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 
 import { Benefits } from "./Benefits";
 import { PurchasePanel } from "./PurchasePanel";
@@ -23,6 +25,8 @@ export function UnlockScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isCompact, isLandscapePhone, isTablet } = useLayout();
+  const styles = useStyles();
   const { lessons } = useBook();
   const isUnlocked = useSetting("unlocked");
   // `unlocked` changes before it is saved, and changes back if saving fails.
@@ -53,21 +57,51 @@ export function UnlockScreen() {
         onPress={navigation.goBack}
         style={styles.closeButton}
       />
-      <ScrollView contentContainerStyle={[screenStyles.column, styles.column, styles.content]}>
-        <UnlockHero />
-        <Benefits />
-      </ScrollView>
       <View
-        style={[screenStyles.column, styles.column, { paddingBottom: insets.bottom + spacing.md }]}
+        style={[
+          styles.body,
+          isLandscapePhone && styles.landscapeBody,
+          { paddingBottom: insets.bottom + spacing.md },
+        ]}
       >
-        <PurchasePanel />
+        <ScrollView
+          style={[isTablet && styles.tabletOffer, isLandscapePhone && styles.landscapeHalf]}
+          contentContainerStyle={[
+            screenStyles.column,
+            styles.column,
+            styles.content,
+            isCompact && styles.compactContent,
+          ]}
+        >
+          <UnlockHero />
+          <Benefits />
+        </ScrollView>
+        <View
+          style={[
+            screenStyles.column,
+            styles.column,
+            isTablet && styles.tabletPurchase,
+            isLandscapePhone ? styles.landscapeHalf : isCompact && styles.compactPurchase,
+          ]}
+        >
+          <PurchasePanel />
+        </View>
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   closeButton: { marginLeft: spacing.xs, marginTop: spacing.xs },
   column: { maxWidth: MAX_CONTENT_WIDTH },
   content: { flexGrow: 1, justifyContent: "center", gap: spacing.xl, paddingBottom: spacing.sm },
-});
+  compactContent: { gap: spacing.md },
+  body: { flex: 1, justifyContent: "center" },
+  landscapeBody: { flexDirection: "row" },
+  landscapeHalf: { flex: 1, width: "auto" },
+  tabletOffer: { flexGrow: 0 },
+  // The minimum height has room for an error, so that the buttons do not move when one appears.
+  tabletPurchase: { minHeight: 200, justifyContent: "flex-end" },
+  // The offer scrolls under this edge.
+  compactPurchase: { borderTopWidth: 1, borderTopColor: colors.outline },
+}));

@@ -21,7 +21,7 @@ type Props = {
 export function OptionButton({ text, state, isAnswered, disabled, onPress }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscapePhone, isTall } = useLayout();
   const stateLabel = state === "correct" ? t("practice.right") : t("practice.wrong");
 
   return (
@@ -33,6 +33,8 @@ export function OptionButton({ text, state, isAnswered, disabled, onPress }: Pro
       style={({ pressed }) => [
         styles.option,
         isCompact && styles.compactOption,
+        isLandscapePhone && styles.gridOption,
+        isTall && styles.tallOption,
         state !== "idle" && styles[state],
         pressed && styles.pressed,
       ]}
@@ -40,7 +42,7 @@ export function OptionButton({ text, state, isAnswered, disabled, onPress }: Pro
       <Text
         variant="heading"
         isSecondary={isAnswered && state === "idle"}
-        style={[styles.text, !isCompact && styles.largeText]}
+        style={[styles.text, !isCompact && styles.largeText, isTall && styles.tallText]}
       >
         {text}
       </Text>
@@ -63,9 +65,12 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.card,
   },
   compactOption: { minHeight: MIN_TOUCH_TARGET, borderRadius: radii.md },
+  gridOption: { flexGrow: 1, flexBasis: "45%" },
+  tallOption: { minHeight: 88, paddingHorizontal: spacing.xxl },
   pressed: { borderColor: colors.brand, backgroundColor: colors.brandSoft },
   correct: { borderColor: colors.correct, backgroundColor: colors.correctSoft },
   wrong: { borderColor: colors.wrong, backgroundColor: colors.wrongSoft },
   text: { flex: 1 },
   largeText: { fontSize: 20, lineHeight: 27 },
+  tallText: { fontSize: 24, lineHeight: 32 },
 }));

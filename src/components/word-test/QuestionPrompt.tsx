@@ -22,10 +22,10 @@ const PROMPTS = { enToZh: EnglishPrompt, zhToEn: ChinesePrompt, audio: AudioProm
 /** The types share a minimum height, so that the options stay in one position through a test. */
 export function QuestionPrompt({ type, ...promptProps }: Props) {
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, isTall } = useLayout();
   const Prompt = PROMPTS[type];
   return (
-    <View style={[styles.prompt, isCompact && styles.compactPrompt]}>
+    <View style={[styles.prompt, isCompact && styles.compactPrompt, isTall && styles.tallPrompt]}>
       <Prompt {...promptProps} />
     </View>
   );
@@ -46,10 +46,11 @@ function EnglishPrompt({ word }: PromptProps) {
 
 function ChinesePrompt({ word, isAnswered }: PromptProps) {
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, isTall } = useLayout();
+  const regularVariant = isTall ? "hero" : "display";
   return (
     <>
-      <Text role="heading" variant={isCompact ? "title" : "display"} style={styles.text}>
+      <Text role="heading" variant={isCompact ? "title" : regularVariant} style={styles.text}>
         {word.zh}
       </Text>
       <View style={styles.detail}>
@@ -101,6 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
   },
   compactPrompt: { minHeight: 108, paddingVertical: spacing.sm, gap: spacing.xs },
+  tallPrompt: { minHeight: 320 },
   text: { textAlign: "center" },
   detail: { minHeight: MIN_TOUCH_TARGET, maxWidth: "100%", justifyContent: "center" },
   pill: {

@@ -25,13 +25,14 @@ export function QuestionView({
   onNext,
 }: PracticeItemProps<TestQuestion>) {
   const { t } = useTranslation();
-  const { isCompact } = useLayout();
+  const { isCompact, isLandscapePhone, isTall } = useLayout();
   const { bottom } = useSafeAreaInsets();
   const word = useBook().getWord(question.wordId);
   const scrollRef = useRef<ScrollViewInstance>(null);
   // On a small phone the last option appears where Next was.
   const mayFollowNextButton = useIsWithinDoubleTap() && !isFirstItem;
-  const gap = isCompact ? spacing.sm : spacing.md;
+  const regularGap = isTall ? spacing.lg : spacing.md;
+  const gap = isCompact ? spacing.sm : regularGap;
 
   function getOptionState(option: string): OptionState {
     if (!response) return "idle";
@@ -54,7 +55,11 @@ export function QuestionView({
           {t(`wordTest.instructions.${question.type}`)}
         </Text>
         <QuestionPrompt type={question.type} word={word} isAnswered={response !== undefined} />
-        <View role="group" aria-label={t("wordTest.options")} style={{ gap }}>
+        <View
+          role="group"
+          aria-label={t("wordTest.options")}
+          style={[{ gap }, isLandscapePhone && styles.optionGrid]}
+        >
           {question.options.map((option) => (
             <OptionButton
               key={option}
@@ -82,4 +87,5 @@ export function QuestionView({
 
 const styles = StyleSheet.create({
   instruction: { marginTop: spacing.lg },
+  optionGrid: { flexDirection: "row", flexWrap: "wrap" },
 });
