@@ -9,6 +9,7 @@ import { createDeviceAudioFileStore } from "@/src/services/downloads/deviceAudio
 import { getAdBanner } from "./ads/getAdBanner";
 import { createFakeBilling } from "./billing/fakeBilling";
 import { getFakeBillingOptions } from "./billing/fakeBillingOptions";
+import { addAccessibilityEvents } from "./browser/addAccessibilityEvents";
 import { createBrowserAudioFileStore } from "./browser/browserAudioFileStore";
 import { applyNativeLayoutRules } from "./browser/applyNativeLayoutRules";
 import { loadBrowserFonts } from "./browser/loadBrowserFonts";
@@ -18,6 +19,7 @@ import { getApiUrl } from "./getApiUrl";
 export function registerDevelopmentApp(bookSource: BookSource): void {
   const isBrowser = Platform.OS === "web";
   if (isBrowser) {
+    addAccessibilityEvents();
     applyNativeLayoutRules();
     loadBrowserFonts();
     preventClickThrough();

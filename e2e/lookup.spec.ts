@@ -68,6 +68,17 @@ test("acceptance 3: a 0.5 s press plays the sentence and opens no popup", async 
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
 
+test("a 0.7 s press pronounces no word", async ({ page }) => {
+  const wordRequests = [];
+  page.on("request", (request) => request.url().includes("/word_") && wordRequests.push(request));
+  await openLibraryLesson(page);
+
+  await holdTouch(getLessonWords(page, "library").first(), 700);
+
+  await expect(getButton(page, "Pause")).toBeVisible();
+  expect(wordRequests).toHaveLength(0);
+});
+
 test("a long-press on punctuation opens no popup", async ({ page }) => {
   await openLibraryLesson(page);
 

@@ -3,7 +3,7 @@ const NATIVE_LAYOUT_RULES = `
      0 high and render the whole list. On a phone the screen keeps its layout. */
   #root div[aria-hidden="true"][style*="display: none"] {
     display: flex !important;
-    visibility: hidden;
+    content-visibility: hidden;
   }
 
   /* A browser scrolls a hidden overflow to reveal an element, which displaces a sheet that is

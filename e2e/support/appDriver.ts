@@ -38,10 +38,10 @@ export function createAppDriver({ page, language, apiUrl, openApp }: Options) {
     await tapButton(`${text} /`);
   }
 
-  /** A sheet ignores Escape until it has been measured. */
+  /** A sheet ignores a tap outside until it has been measured. */
   async function closeSheet() {
     await expect(async () => {
-      await page.keyboard.press("Escape");
+      await getButton(t("common.close")).tap({ position: { x: 10, y: 10 }, timeout: 2000 });
       await expect(page.getByRole("dialog")).toBeHidden({ timeout: 2000 });
     }).toPass();
   }

@@ -56,3 +56,12 @@ function findSense(senses: Sense[], senseIndex?: number, form?: WordForm): Sense
   if (senseIndex !== undefined) return senses[senseIndex];
   return form && senses.find(({ pos }) => pos === PART_OF_SPEECH_BY_FORM[form.label]);
 }
+
+/** Equal for lookups that show the same entry. */
+export function getLookupKey({ wordId, senseIndex, formIndex, phraseId }: WordLookup): string {
+  return JSON.stringify([wordId, senseIndex, formIndex, phraseId]);
+}
+
+export function getEntryAudioKey({ form, word }: WordEntry): string {
+  return (form ?? word).audioKey;
+}

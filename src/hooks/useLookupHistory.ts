@@ -1,9 +1,15 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 
-import { resolveLookup, type WordEntry, type WordLookup } from "@/src/domain/wordLookup";
+import {
+  getEntryAudioKey,
+  getLookupKey,
+  resolveLookup,
+  type WordEntry,
+  type WordLookup,
+} from "@/src/domain/wordLookup";
 
 import { useBook } from "./useBook";
-import { usePausedPlayback, useWordPlayer } from "./usePlayer";
+import { useWordPlayer } from "./usePlayer";
 
 type LookupPage = { kind: "entry" | "sentences"; lookup: WordLookup };
 
@@ -19,17 +25,11 @@ export type LookupHistory = {
   goBack: () => void;
 };
 
-/**
- * The pages that the pupil has opened since `firstLookup`. The lesson is paused while the caller is
- * mounted, and each entry is pronounced as it opens.
- */
+/** The pages that the pupil has opened since `firstLookup`. `openEntry` pronounces its entry. */
 export function useLookupHistory(firstLookup: WordLookup): LookupHistory {
   const book = useBook();
   const wordPlayer = useWordPlayer();
-  const firstEntry = resolveLookup(book, firstLookup);
-  const firstAudioKey = getAudioKey(firstEntry);
-  const { wordId, senseIndex, formIndex, phraseId } = firstLookup;
-  const lookupKey = JSON.stringify([wordId, senseIndex, formIndex, phraseId]);
+  const lookupKey = getLookupKey(firstLookup);
 
   const [history, setHistory] = useState({ lookupKey, laterPages: [] as LookupPage[] });
   if (history.lookupKey !== lookupKey) setHistory({ lookupKey, laterPages: [] });
@@ -40,13 +40,6 @@ export function useLookupHistory(firstLookup: WordLookup): LookupHistory {
   const pushPage = (nextPage: LookupPage) =>
     setHistory({ lookupKey, laterPages: [...laterPages, nextPage] });
 
-  // Playing a word pauses the lesson permanently, so the temporary pause must come first.
-  usePausedPlayback(lookupKey);
-  useEffect(() => {
-    void wordPlayer.play(firstAudioKey);
-    return wordPlayer.stop;
-  }, [wordPlayer, firstAudioKey, lookupKey]);
-
   return {
     pageKind: page.kind,
     entry: resolveLookup(book, page.lookup),
@@ -54,13 +47,9 @@ export function useLookupHistory(firstLookup: WordLookup): LookupHistory {
     pageKey: `${lookupKey}/${laterPages.length}`,
     openEntry(lookup) {
       pushPage({ kind: "entry", lookup });
-      void wordPlayer.play(getAudioKey(resolveLookup(book, lookup)));
+      void wordPlayer.play(getEntryAudioKey(resolveLookup(book, lookup)));
     },
     openSentences: () => pushPage({ kind: "sentences", lookup: page.lookup }),
     goBack: () => setHistory({ lookupKey, laterPages: laterPages.slice(0, -1) }),
   };
-}
-
-function getAudioKey({ form, word }: WordEntry): string {
-  return (form ?? word).audioKey;
 }

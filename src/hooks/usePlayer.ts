@@ -55,9 +55,11 @@ export function usePreparedLesson(lessonId: string): void {
   useEffect(() => void prepareLesson(lessonId), [lessonId, prepareLesson]);
 }
 
-/** Pauses the lesson for each `pauseKey`, and on unmount resumes it only if this hook paused it. */
-export function usePausedPlayback(pauseKey: string): void {
+/** Pauses the lesson for each non-null `pauseKey`, and on unmount resumes it only if this hook paused it. */
+export function usePausedPlayback(pauseKey: string | null): void {
   const { pauseTemporarily, endTemporaryPause } = useLessonPlayer();
-  useEffect(() => pauseTemporarily(), [pauseKey, pauseTemporarily]);
+  useEffect(() => {
+    if (pauseKey !== null) pauseTemporarily();
+  }, [pauseKey, pauseTemporarily]);
   useEffect(() => endTemporaryPause, [endTemporaryPause]);
 }

@@ -1,5 +1,5 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import {
   useCompetingGestures,
   useLongPressGesture,
@@ -9,11 +9,15 @@ import {
 import type { WordToken } from "@/src/domain/content";
 
 export const LONG_PRESS_DURATION_MS = 1000;
+/** Nearly every tap has ended by then. */
+const HOLD_DURATION_MS = 400;
 /** A finger that travels further than this is scrolling. */
 const MAX_TRAVEL_DISTANCE = 12;
 
 type Callbacks = {
   onTap: () => void;
+  /** Called with a word whose press is likely to become a long-press, and with null when it ends. */
+  onHoldWord: (token: WordToken | null) => void;
   onLongPressWord: (token: WordToken) => void;
 };
 
@@ -21,9 +25,19 @@ type Callbacks = {
  * One tap and one long-press gesture serve a whole sentence, which is far cheaper to mount than a
  * pair for each word. The row reports the word under the finger through `setTouchedToken`.
  */
-export function useSentenceGestures({ onTap, onLongPressWord }: Callbacks) {
+export function useSentenceGestures({ onTap, onHoldWord, onLongPressWord }: Callbacks) {
   const [isPressed, setIsPressed] = useState(false);
   const [touchedToken, setTouchedToken] = useState<WordToken | null>(null);
+  const heldToken = isPressed ? touchedToken : null;
+
+  useEffect(() => {
+    if (!heldToken) return;
+    const timeout = setTimeout(() => onHoldWord(heldToken), HOLD_DURATION_MS);
+    return () => {
+      clearTimeout(timeout);
+      onHoldWord(null);
+    };
+  }, [heldToken, onHoldWord]);
 
   const tap = useTapGesture({
     disableReanimated: true,
@@ -48,7 +62,7 @@ export function useSentenceGestures({ onTap, onLongPressWord }: Callbacks) {
   return {
     gesture: useCompetingGestures(tap, longPress),
     isPressed,
-    heldToken: isPressed ? touchedToken : null,
+    heldToken,
     setTouchedToken,
   };
 }

@@ -1,5 +1,5 @@
 import { sum } from "es-toolkit/math/sum";
-import { useEffect, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import {
   ScrollView,
@@ -24,6 +24,8 @@ import { Blank } from "./Blank";
 
 /** How much of the free height stays above the active sentence. */
 const ACTIVE_SENTENCE_POSITION = 0.4;
+/** These fill a phone's screen above the options. The others follow in a background render. */
+const FIRST_SENTENCE_COUNT = 5;
 
 type Props = {
   lesson: Lesson;
@@ -36,6 +38,8 @@ export function ClozeText({ lesson, state, onPressBlank }: Props) {
   const { t } = useTranslation();
   const book = useBook();
   const textStyle = useLessonTextStyle().en;
+  const sentences = book.getSentences(lesson.id);
+  const renderedCount = useDeferredValue(sentences.length, FIRST_SENTENCE_COUNT);
   const activeSentenceId = blanks[activeIndex]?.token.sentenceId ?? "";
   // Row 0 is the instruction.
   const activeRowIndex = lesson.sentenceIds.indexOf(activeSentenceId) + 1;
@@ -78,7 +82,7 @@ export function ClozeText({ lesson, state, onPressBlank }: Props) {
           {t(answers ? "cloze.reviewInstruction" : "cloze.instruction")}
         </Text>
       </View>
-      {book.getSentences(lesson.id).map((sentence, index) => (
+      {sentences.slice(0, renderedCount).map((sentence, index) => (
         <View key={sentence.id} onLayout={(event) => recordRowLayout(index + 1, event)}>
           <SentenceFrame
             sentence={sentence}

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/src/components/ui/EmptyState";
+import { screenStyles } from "@/src/components/ui/Screen";
 import type { BrowseSection, DictionarySection } from "@/src/domain/dictionarySections";
 import type { WordLookup } from "@/src/domain/wordLookup";
 import { useNewWordIds } from "@/src/hooks/useNewWords";
@@ -71,6 +72,7 @@ export function DictionaryList({ browseSections, searchResults, onOpen }: Props)
         data={items}
         getItemType={({ lookup }) => (lookup ? "word" : "header")}
         drawDistance={searchResults ? SEARCH_DRAW_DISTANCE : undefined}
+        maintainVisibleContentPosition={{ disabled: true }}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) => {
           const section = viewableItems[0]?.item.section;
@@ -111,6 +113,6 @@ function listItems(section: DictionarySection): ListItem[] {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.xl },
+  content: { ...screenStyles.column, paddingBottom: spacing.xl },
   hidden: { display: "none" },
 });

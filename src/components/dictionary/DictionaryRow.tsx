@@ -4,7 +4,6 @@ import { View } from "react-native";
 
 import { CardCell } from "@/src/components/ui/CardCell";
 import { Icon } from "@/src/components/ui/Icon";
-import { screenStyles } from "@/src/components/ui/Screen";
 import { WordRow } from "@/src/components/word/WordRow";
 import { resolveLookup, type WordLookup } from "@/src/domain/wordLookup";
 import { useBook } from "@/src/hooks/useBook";
@@ -23,22 +22,20 @@ export function DictionaryRow({ lookup, isNewWord, isFirst, isLast, onOpen }: Pr
   const { colors } = useTheme();
   const { word, sense, form } = resolveLookup(useBook(), lookup);
   return (
-    <View style={screenStyles.column}>
-      <CardCell isFirst={isFirst} isLast={isLast}>
-        <WordRow
-          word={word}
-          sense={sense}
-          form={form}
-          onPress={() => onOpen(lookup)}
-          detail={
-            isNewWord && (
-              <View accessible role="img" aria-label={t("dictionary.newWord")}>
-                <Icon icon={Bookmark} size={16} color={colors.newWord} fill={colors.newWord} />
-              </View>
-            )
-          }
-        />
-      </CardCell>
-    </View>
+    <CardCell isFirst={isFirst} isLast={isLast}>
+      <WordRow
+        word={word}
+        sense={sense}
+        form={form}
+        onPress={() => onOpen(lookup)}
+        detail={
+          isNewWord && (
+            <View accessible role="img" aria-label={t("dictionary.newWord")}>
+              <Icon icon={Bookmark} size={16} color={colors.newWord} fill={colors.newWord} />
+            </View>
+          )
+        }
+      />
+    </CardCell>
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { screenStyles } from "@/src/components/ui/Screen";
 import { Text } from "@/src/components/ui/Text";
 import type { DictionarySection } from "@/src/domain/dictionarySections";
 import { useBook } from "@/src/hooks/useBook";
@@ -12,10 +11,8 @@ type Props = { section: DictionarySection };
 
 export function SectionHeader({ section }: Props) {
   return (
-    <View style={screenStyles.column}>
-      <View style={styles.header}>
-        <SectionTitle section={section} />
-      </View>
+    <View style={styles.header}>
+      <SectionTitle section={section} />
     </View>
   );
 }

@@ -43,16 +43,17 @@ export function PositionRow({ lesson }: Props) {
         style={[styles.segments, position.count <= MAX_SEPARATED_SEGMENT_COUNT && styles.separated]}
       >
         {sentenceIds.map((sentenceId, index) => (
-          <View
-            key={sentenceId}
-            style={[styles.segment, { backgroundColor: getSegmentColor(index) }]}
-          />
+          <Segment key={sentenceId} color={getSegmentColor(index)} />
         ))}
       </View>
       {hasSleepTimer && <SleepTimerStatus />}
       {!hasSleepTimer && <LessonTime lesson={lesson} isStarted={currentIndex >= 0} />}
     </View>
   );
+}
+
+function Segment({ color }: { color: string }) {
+  return <View style={[styles.segment, { backgroundColor: color }]} />;
 }
 
 /** The elapsed time, or the lesson's length before it has started. */

@@ -1,10 +1,10 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ClozeButton } from "@/src/components/cloze/ClozeButton";
 import { ClozeExercise } from "@/src/components/cloze/ClozeExercise";
 import { PlayerPanel } from "@/src/components/player/PlayerPanel";
-import { WordPopup } from "@/src/components/word-popup/WordPopup";
+import { InlineWordPopup } from "@/src/components/word-popup/WordPopup";
 import type { Lesson } from "@/src/domain/content";
 import type { WordLookup } from "@/src/domain/wordLookup";
 import { useLessonPlayer } from "@/src/hooks/usePlayer";
@@ -34,6 +34,11 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
   const { playLesson } = useReaderSession(lesson, targetSentenceId);
   const recitation = useRecitation();
   const [lookup, setLookup] = useState<WordLookup | null>(null);
+  const [heldLookup, setHeldLookup] = useState<WordLookup | null>(null);
+  // The popup renders in the background while its word is held, and so opens without a delay.
+  const preparedLookup = useDeferredValue(heldLookup);
+  const popupLookup = isWide ? null : (lookup ?? preparedLookup);
+  const isPopupOpen = !isWide && lookup !== null;
   const [isClozeOpen, setIsClozeOpen] = useState(false);
   const isHintDismissed = useSetting("isLookupHintDismissed");
   const updateSettings = useUpdateSettings();
@@ -73,38 +78,43 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
   }
 
   return (
-    <View style={styles.columns}>
-      <View style={styles.textColumn}>
-        <ReaderHeader lesson={lesson}>
-          <PracticeMenu
+    <>
+      <View style={styles.columns}>
+        <View collapsable={false} aria-hidden={isPopupOpen} style={styles.textColumn}>
+          <ReaderHeader lesson={lesson}>
+            <PracticeMenu
+              lesson={lesson}
+              onStartShadowing={startShadowing}
+              onStartRecitation={startRecitation}
+            />
+          </ReaderHeader>
+          <ReaderToolbar recitation={recitation}>
+            <ClozeButton unitNumber={lesson.unit} onPress={startCloze} />
+          </ReaderToolbar>
+          <SentenceList
             lesson={lesson}
-            onStartShadowing={startShadowing}
-            onStartRecitation={startRecitation}
+            targetSentenceId={targetSentenceId}
+            recitation={recitation}
+            onHoldWord={setHeldLookup}
+            onLookUp={setLookup}
           />
-        </ReaderHeader>
-        <ReaderToolbar recitation={recitation}>
-          <ClozeButton unitNumber={lesson.unit} onPress={startCloze} />
-        </ReaderToolbar>
-        <SentenceList
-          lesson={lesson}
-          targetSentenceId={targetSentenceId}
-          recitation={recitation}
-          onLookUp={setLookup}
-        />
-        <DownloadBanner lesson={lesson} />
-        <PlayerPanel lesson={lesson} onPlay={playLesson} />
+          <DownloadBanner lesson={lesson} />
+          <PlayerPanel lesson={lesson} onPlay={playLesson} />
+        </View>
+        {isWide && (
+          <SidePanel
+            lesson={lesson}
+            lookup={lookup}
+            areKeyWordsVisible={!recitation.concealment}
+            onLookUp={setLookup}
+            onCloseLookup={closeLookup}
+          />
+        )}
       </View>
-      {isWide && (
-        <SidePanel
-          lesson={lesson}
-          lookup={lookup}
-          areKeyWordsVisible={!recitation.concealment}
-          onLookUp={setLookup}
-          onCloseLookup={closeLookup}
-        />
+      {popupLookup && (
+        <InlineWordPopup lookup={popupLookup} isOpen={isPopupOpen} onClose={closeLookup} />
       )}
-      {!isWide && lookup && <WordPopup lookup={lookup} onClose={closeLookup} />}
-    </View>
+    </>
   );
 }
 

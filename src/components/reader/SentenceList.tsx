@@ -24,10 +24,17 @@ type Props = {
   /** The sentence to open at. Without it, the list opens at the playing sentence or at the top. */
   targetSentenceId: string | undefined;
   recitation: Recitation;
+  onHoldWord: (token: WordToken | null) => void;
   onLookUp: (token: WordToken) => void;
 };
 
-export function SentenceList({ lesson, targetSentenceId, recitation, onLookUp }: Props) {
+export function SentenceList({
+  lesson,
+  targetSentenceId,
+  recitation,
+  onHoldWord,
+  onLookUp,
+}: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { book, lessonPlayer, playerStore } = useServices();
@@ -55,6 +62,7 @@ export function SentenceList({ lesson, targetSentenceId, recitation, onLookUp }:
         keyExtractor={getSentenceId}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
         maintainVisibleContentPosition={NO_POSITION_CORRECTION}
+        overrideProps={FIRST_RENDER_OPTIONS}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<ReaderHint isReciting={concealment !== null} />}
         ListFooterComponent={<LessonEnd lesson={lesson} />}
@@ -65,6 +73,7 @@ export function SentenceList({ lesson, targetSentenceId, recitation, onLookUp }:
             concealment={revealedSentenceIds.includes(sentence.id) ? null : concealment}
             isMarked={sentence.id === markedSentenceId}
             onPlay={concealment ? revealAndPlay : lessonPlayer.playSentence}
+            onHoldWord={onHoldWord}
             onLookUp={onLookUp}
           />
         )}
@@ -84,6 +93,8 @@ export function SentenceList({ lesson, targetSentenceId, recitation, onLookUp }:
   );
 }
 
+/** The default of 2 takes four layout passes to fill the screen. */
+const FIRST_RENDER_OPTIONS = { initialDrawBatchSize: 6 };
 const NO_POSITION_CORRECTION = { disabled: true };
 
 function getSentenceId(sentence: Sentence): string {

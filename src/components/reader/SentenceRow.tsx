@@ -26,6 +26,7 @@ type Props = {
   /** Marks the sentence that the Reader was opened at, until something plays. */
   isMarked: boolean;
   onPlay: (sentenceId: string) => void;
+  onHoldWord: (token: WordToken | null) => void;
   onLookUp: (token: WordToken) => void;
 };
 
@@ -36,6 +37,7 @@ export const SentenceRow = memo(function SentenceRow({
   concealment,
   isMarked,
   onPlay,
+  onHoldWord,
   onLookUp,
 }: Props) {
   const { t } = useTranslation();
@@ -44,6 +46,7 @@ export const SentenceRow = memo(function SentenceRow({
   const isCurrent = useIsCurrentSentence(sentence.id);
   const { gesture, isPressed, heldToken, setTouchedToken } = useSentenceGestures({
     onTap: () => onPlay(sentence.id),
+    onHoldWord,
     onLongPressWord: onLookUp,
   });
 

@@ -1,65 +1,25 @@
-import BottomSheet, {
-  BottomSheetFooter,
-  BottomSheetScrollView,
-  type BottomSheetFooterProps,
-  type BottomSheetScrollViewMethods,
-} from "@gorhom/bottom-sheet";
-import { createContext, use, useEffect, useRef, useState, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import type BottomSheet from "@gorhom/bottom-sheet";
+import { useRef } from "react";
+import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { Easing } from "react-native-reanimated";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
-import { MOTION_DURATION_MS, radii, spacing } from "@/src/theme/metrics";
 
-const MAX_SHEET_WIDTH = 560;
-/** The default easing starts slowly, which keeps the content off screen for several frames. */
-const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+import { SheetBody, type SheetBodyProps } from "./SheetBody";
 
-// A new `footerComponent` would remount the footer, so its content reaches it through a context.
-const FooterContext = createContext<ReactNode>(null);
-
-type Props = {
+export type SheetProps = SheetBodyProps & {
   /** Names the sheet for screen readers. */
   label: string;
-  /** Called once the user has dismissed the sheet. The parent then unmounts it. */
-  onClose: () => void;
-  /** Stays at the bottom while the content scrolls. */
-  footer?: ReactNode;
-  /** The content scrolls back to its top when this changes. */
-  scrollKey?: string;
-  children: ReactNode;
 };
 
 /**
  * A bottom sheet that is open while it is mounted. The Modal covers the tab bar, keeps a screen
  * reader inside the sheet, and receives Android's back button.
  */
-export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
-  const { t } = useTranslation();
+export function Sheet({ label, ...bodyProps }: SheetProps) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
   const sheetRef = useRef<BottomSheet>(null);
-  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const bottomPadding = insets.bottom + spacing.lg;
   const closeSheet = () => sheetRef.current?.close();
-
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollKey]);
-
-  const measuredFooter = (
-    <View
-      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      style={[styles.content, styles.footer, { paddingBottom: bottomPadding }]}
-    >
-      {footer}
-    </View>
-  );
 
   return (
     <Modal
@@ -71,74 +31,12 @@ export function Sheet({ label, onClose, footer, scrollKey, children }: Props) {
       onRequestClose={closeSheet}
     >
       <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={closeSheet}>
-        <Pressable
-          role="button"
-          aria-label={t("common.close")}
-          onPress={closeSheet}
-          style={StyleSheet.absoluteFill}
-        />
-        <FooterContext value={measuredFooter}>
-          <BottomSheet
-            // A full-height sheet can keep its old position when the window shrinks.
-            key={height}
-            ref={sheetRef}
-            enablePanDownToClose
-            accessible={false}
-            accessibilityRole="none"
-            accessibilityLabel={null}
-            animationConfigs={ANIMATION_CONFIG}
-            maxDynamicContentSize={height - insets.top - spacing.xxl}
-            backgroundComponent={null}
-            handleComponent={SheetHandle}
-            footerComponent={footer ? SheetFooter : undefined}
-            style={[styles.sheet, { marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }]}
-            onClose={onClose}
-          >
-            <BottomSheetScrollView ref={scrollRef}>
-              <View
-                style={[
-                  styles.content,
-                  { paddingBottom: footer ? footerHeight + spacing.md : bottomPadding },
-                ]}
-              >
-                {children}
-              </View>
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </FooterContext>
+        <SheetBody sheetRef={sheetRef} {...bodyProps} />
       </GestureHandlerRootView>
     </Modal>
   );
 }
 
-function SheetHandle() {
-  return <View style={useStyles().handle} />;
-}
-
-function SheetFooter(props: BottomSheetFooterProps) {
-  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  sheet: {
-    backgroundColor: colors.card,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
-  handle: {
-    alignSelf: "center",
-    width: 44,
-    height: 5,
-    marginVertical: spacing.md,
-    borderRadius: radii.pill,
-    backgroundColor: colors.outline,
-  },
-  content: { paddingHorizontal: spacing.lg + spacing.xs },
-  footer: {
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.divider,
-    backgroundColor: colors.card,
-  },
 }));

@@ -4,6 +4,7 @@ import { ScrollView, View } from "react-native";
 
 import { IconButton } from "@/src/components/ui/IconButton";
 import type { WordLookup } from "@/src/domain/wordLookup";
+import { useLookupAudio } from "@/src/hooks/useLookupAudio";
 import { useLookupHistory } from "@/src/hooks/useLookupHistory";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { radii, spacing } from "@/src/theme/metrics";
@@ -19,6 +20,8 @@ export function WordPanel({ lookup, onClose }: Props) {
   const styles = useStyles();
   const history = useLookupHistory(lookup);
   const { word } = history.entry;
+  useLookupAudio(lookup);
+
   return (
     <View role="region" aria-label={word.text} style={styles.card}>
       <IconButton icon={X} label={t("common.close")} onPress={onClose} style={styles.close} />

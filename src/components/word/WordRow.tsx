@@ -47,32 +47,45 @@ export function WordRow({
     return `${abbreviation} ${senses.map(({ zh }) => zh).join("；")}`;
   }).join("；");
 
+  const meaningText = (
+    <Text isSecondary numberOfLines={1} style={styles.meaning}>
+      {meanings}
+    </Text>
+  );
+  const lines = (
+    <>
+      <Text variant="heading" style={styles.word}>
+        {`${word.text}  `}
+        <Phonetic phonetic={word.phonetic} style={styles.phonetic} />
+      </Text>
+      {detail ? (
+        <View style={styles.subline}>
+          {meaningText}
+          {detail}
+        </View>
+      ) : (
+        meaningText
+      )}
+      {form && (
+        <Text variant="caption" isSecondary>
+          {`${t(`word.forms.${form.label}`)} `}
+          <Text variant="label" color={accentColors.main}>
+            {form.text}
+          </Text>
+        </Text>
+      )}
+    </>
+  );
+
+  // The Dictionary renders a screen of these on each keystroke, so a row has no view that it does not need.
   return (
     <View style={styles.row}>
-      <Touchable style={styles.target} {...touchableProps}>
+      <Touchable
+        style={[styles.target, leading !== undefined && styles.leadingTarget]}
+        {...touchableProps}
+      >
         {leading}
-        <View style={styles.texts}>
-          <View style={styles.headline}>
-            <Text variant="heading" style={styles.word}>
-              {word.text}
-            </Text>
-            <Phonetic phonetic={word.phonetic} style={styles.phonetic} />
-          </View>
-          <View style={styles.subline}>
-            <Text isSecondary numberOfLines={1} style={styles.meaning}>
-              {meanings}
-            </Text>
-            {detail}
-          </View>
-          {form && (
-            <Text variant="caption" isSecondary>
-              {`${t(`word.forms.${form.label}`)} `}
-              <Text variant="label" color={accentColors.main}>
-                {form.text}
-              </Text>
-            </Text>
-          )}
-        </View>
+        {leading ? <View style={styles.lines}>{lines}</View> : lines}
       </Touchable>
       {control ?? <PronunciationButton audioKey={word.audioKey} text={word.text} />}
     </View>
@@ -86,23 +99,16 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: spacing.xs,
     backgroundColor: colors.card,
   },
-  target: {
-    flex: 1,
+  target: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.sm + spacing.xxs },
+  leadingTarget: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  lines: { flex: 1 },
+  word: { fontSize: 19, lineHeight: 26 },
+  phonetic: { fontSize: 14, lineHeight: 26 },
+  subline: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingVertical: spacing.sm + spacing.xxs,
+    justifyContent: "space-between",
+    gap: spacing.sm,
   },
-  texts: { flex: 1 },
-  headline: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "baseline",
-    columnGap: spacing.sm,
-  },
-  word: { fontSize: 19, lineHeight: 26, flexShrink: 1 },
-  phonetic: { fontSize: 14, lineHeight: 20, flexShrink: 1 },
-  subline: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  meaning: { flex: 1, fontSize: 14, lineHeight: 22 },
+  meaning: { flexShrink: 1, fontSize: 14, lineHeight: 22 },
 }));

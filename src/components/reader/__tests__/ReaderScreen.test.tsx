@@ -46,13 +46,27 @@ test("gives a screen reader the position in the lesson", async () => {
   expect(screen.getByRole("progressbar", { value: { now: 3 } })).toBeOnTheScreen();
 });
 
-test("gives a screen reader an action that looks up a word", async () => {
-  const { accessibilityActions } = getRow(sentences[0]).props;
-  const action = accessibilityActions.find(({ label }) => label === "Look up classroom");
+describe("the word popup", () => {
+  beforeEach(async () => {
+    const { accessibilityActions } = getRow(sentences[0]).props;
+    const action = accessibilityActions.find(({ label }) => label === "Look up classroom");
+    await runRowAction(sentences[0], action.name);
+  });
 
-  await runRowAction(sentences[0], action.name);
+  test("opens through a screen reader's action", async () => {
+    expect(await screen.findByRole("heading", { name: "classroom" })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole("heading", { name: "classroom" })).toBeOnTheScreen();
+  test("hides the lesson from a screen reader", () => {
+    expect(screen.queryByLabelText(sentences[0].zh, { exact: false })).not.toBeOnTheScreen();
+  });
+
+  test("closes on the system's Back, and the lesson stays open", async () => {
+    await fireEvent.press(screen.getAllByLabelText("Back", { includeHiddenElements: true }).at(-1));
+
+    expect(screen.queryByRole("heading", { name: "classroom" })).not.toBeOnTheScreen();
+    expect(getRow(sentences[0])).toBeOnTheScreen();
+  });
 });
 
 test("re-renders only the two rows involved in a sentence change", async () => {
