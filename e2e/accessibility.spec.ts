@@ -7,7 +7,12 @@ import { expect, test } from "./support/fixtures";
 import { STATE_SEQUENCES } from "./support/screenStates";
 
 const CONTROL_SELECTOR = 'button, input, [tabindex="0"], [role="radio"], [role="tab"]';
-const INLINE_CONTROL_LABEL = /^Blank \d+,/;
+const INLINE_CONTROL_LABEL = /^(Blank \d+|第 \d+ 空)/;
+// Labels depend only on the language and contrast only on the theme, so two variants cover all four.
+const VARIANTS = [
+  { language: "en", colorScheme: "light" },
+  { language: "zh", colorScheme: "dark" },
+] as const;
 
 /** Includes the rules that require a name on each control. */
 async function listSeriousViolations(page: Page) {
@@ -43,20 +48,26 @@ async function listInvalidControls(page: Page) {
 // The narrowest screen has the smallest targets. Reduced motion keeps fades out of contrast checks.
 test.use({ viewport: { width: 320, height: 844 }, contextOptions: { reducedMotion: "reduce" } });
 
-for (const [sequenceName, states] of Object.entries(STATE_SEQUENCES)) {
-  test(`each state of the ${sequenceName} sequence is accessible`, async ({
-    page,
-    apiUrl,
-    openApp,
-  }) => {
-    test.slow();
-    const app = createAppDriver({ page, language: "en", apiUrl, openApp });
+for (const { language, colorScheme } of VARIANTS) {
+  test.describe(`language ${language}, ${colorScheme} theme`, () => {
+    test.use({ locale: language, colorScheme });
 
-    for (const [stateName, reachState] of Object.entries(states)) {
-      await test.step(stateName, () => reachState(app));
+    for (const [sequenceName, states] of Object.entries(STATE_SEQUENCES)) {
+      test(`each state of the ${sequenceName} sequence is accessible`, async ({
+        page,
+        apiUrl,
+        openApp,
+      }) => {
+        test.slow();
+        const app = createAppDriver({ page, language, apiUrl, openApp });
 
-      expect.soft(await listSeriousViolations(page), `violations in ${stateName}`).toEqual([]);
-      expect.soft(await listInvalidControls(page), `controls in ${stateName}`).toEqual([]);
+        for (const [stateName, reachState] of Object.entries(states)) {
+          await test.step(stateName, () => reachState(app));
+
+          expect.soft(await listSeriousViolations(page), `violations in ${stateName}`).toEqual([]);
+          expect.soft(await listInvalidControls(page), `controls in ${stateName}`).toEqual([]);
+        }
+      });
     }
   });
 }
