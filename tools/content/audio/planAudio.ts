@@ -19,7 +19,7 @@ import type { AudioInput, AudioProblem, ClipInput, LessonInput, SentenceInput } 
 /** Raise this when a change to the tool should rebuild all audio. */
 const PIPELINE_VERSION = 1;
 
-export type PlannedSentence = SentenceInput & { utterance: Utterance };
+type PlannedSentence = SentenceInput & { utterance: Utterance };
 
 type PlanItem<TRecord> = {
   recording: Recording | undefined;

@@ -1,4 +1,4 @@
-import type { FormLabel } from "@/src/domain/content";
+import type { FormLabel, Lesson } from "@/src/domain/content";
 
 import type { SourceLocation } from "../diagnostics";
 
@@ -84,20 +84,16 @@ export type SentenceTiming = TimeRange & {
   words: TimeRange[];
 };
 
-export type LessonAudio = {
-  id: string;
-  audioKey: string;
-  audioVersion: number;
-  sha256: string;
-  timingHash: string;
-  byteLength: number;
-  durationMs: number;
+type LessonAudio = Pick<
+  Lesson,
+  "id" | "audioKey" | "audioVersion" | "sha256" | "timingHash" | "byteLength" | "durationMs"
+> & {
   isRecorded: boolean;
   /** Parallel to `LessonInput.sentences`. */
   sentences: SentenceTiming[];
 };
 
-export type ClipAudio = { audioKey: string; isRecorded: boolean };
+type ClipAudio = { audioKey: string; isRecorded: boolean };
 
 /** Parallel to the input's `lessons` and `clips`. */
 export type BookAudio = { lessons: LessonAudio[]; clips: ClipAudio[] };
@@ -107,7 +103,7 @@ export type AudioProblem = { file: string; row: number | null; message: string }
 
 export type StagedFile = { stagedPath: string; targetPath: string };
 
-export type AudioFailure = { isValid: false; problems: AudioProblem[] };
+type AudioFailure = { isValid: false; problems: AudioProblem[] };
 
 export type AudioBuildResult =
   | AudioFailure

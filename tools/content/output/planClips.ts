@@ -5,7 +5,7 @@ import { getFormDetails } from "../book/buildEntries";
 import type { Entry, EntryForm } from "../book/types";
 
 /** The audio keys of one entry. `forms` and `examples` are parallel to its forms and senses. */
-export type EntryAudioKeys = { headword: string; forms: string[]; examples: string[] };
+type EntryAudioKeys = { headword: string; forms: string[]; examples: string[] };
 
 export type ClipPlan = { clips: ClipInput[]; audioKeys: Map<Entry, EntryAudioKeys> };
 

@@ -10,7 +10,7 @@ export type EntryMatch = {
 
 /**
  * Finds the first of `texts` (a headword and its forms) in `sentence`. Other words may separate the
- * words of a phrase, as in "look it up"; the match with the fewest of them wins.
+ * words of a phrase, as in "look it up"; the match with the fewest of them is chosen.
  */
 export function findEntryRange(sentence: string, texts: string[]): EntryMatch | undefined {
   const tokens = tokenizeText(sentence);

@@ -2,14 +2,11 @@ import { clamp, median } from "es-toolkit";
 
 import { LEVEL_WINDOW_MS } from "../signal/samples";
 import type { TimeRange } from "../types";
-import type { LevelProfile } from "./levelProfile";
+import { computeAudibilityThreshold, type LevelProfile } from "./levelProfile";
 import type { AlignedSentence, DecodedSentence } from "./types";
 
 const NOISE_WINDOW_MS = 300;
-const NOISE_MARGIN_DB = 8;
-/** Bounds of the threshold of audibility, below the sentence's speech level. */
-const MIN_THRESHOLD_DEPTH_DB = 15;
-const MAX_THRESHOLD_DEPTH_DB = 35;
+const AUDIBILITY_LIMITS = { noiseMarginDb: 8, minDepthDb: 15, maxDepthDb: 35 };
 const MAX_EXTENSION_MS = 120;
 
 const MAX_SYLLABLE_GAP_MS = 100;
@@ -76,11 +73,8 @@ function includeAttachedSounds(
 
 /** Both lists of levels run away from the boundary. A negative result moves the boundary inwards. */
 function measureExtension(outside: number[], inside: number[], speechDb: number): number {
-  const thresholdDb = clamp(
-    outside.length > 0 ? median(outside) + NOISE_MARGIN_DB : -Infinity,
-    speechDb - MAX_THRESHOLD_DEPTH_DB,
-    speechDb - MIN_THRESHOLD_DEPTH_DB,
-  );
+  const noiseDb = outside.length > 0 ? median(outside) : -Infinity;
+  const thresholdDb = computeAudibilityThreshold({ noiseDb, speechDb }, AUDIBILITY_LIMITS);
   const silentCount = inside.findIndex((level) => level > thresholdDb);
   if (silentCount > 0) return -silentCount * LEVEL_WINDOW_MS;
   const audibleCount = outside.findIndex((level) => level <= thresholdDb);

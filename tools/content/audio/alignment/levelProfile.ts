@@ -1,3 +1,5 @@
+import { clamp } from "es-toolkit";
+
 import { SAMPLE_RATE_HZ } from "@/src/domain/audioFormat";
 
 import { LEVEL_WINDOW_MS, measureLevels } from "../signal/samples";
@@ -54,6 +56,17 @@ export class LevelProfile {
     });
     return sounds;
   }
+}
+
+/** `minDepthDb` and `maxDepthDb` bound the threshold's distance below the level of speech. */
+type AudibilityLimits = { noiseMarginDb: number; minDepthDb: number; maxDepthDb: number };
+
+/** The level above which a sound is distinct from the background noise. */
+export function computeAudibilityThreshold(
+  { noiseDb, speechDb }: { noiseDb: number; speechDb: number },
+  { noiseMarginDb, minDepthDb, maxDepthDb }: AudibilityLimits,
+): number {
+  return clamp(noiseDb + noiseMarginDb, speechDb - maxDepthDb, speechDb - minDepthDb);
 }
 
 function getWindowIndex(timeMs: number): number {

@@ -13,8 +13,7 @@ export type SpeechSegment = {
 };
 
 const SPEECH_DYNAMIC_RANGE_DB = 46;
-const LEADING_MARGIN_MS = 10;
-const TRAILING_MARGIN_MS = 40;
+const MARGINS = { leadingMs: 10, trailingMs: 40 };
 
 /** For noise-free samples that hold one utterance, somewhere inside `searchRange`. */
 export function trimSilence(
@@ -26,15 +25,21 @@ export function trimSilence(
   const thresholdDb = findMaxLevel(levels) - SPEECH_DYNAMIC_RANGE_DB;
   const isSpeech = (level: number, index: number) =>
     level > thresholdDb && inRange(index * LEVEL_WINDOW_MS, searchRange.startMs, searchRange.endMs);
-  const startMs = levels.findIndex(isSpeech) * LEVEL_WINDOW_MS;
-  const endMs = (levels.findLastIndex(isSpeech) + 1) * LEVEL_WINDOW_MS;
+  const speech = {
+    startMs: levels.findIndex(isSpeech) * LEVEL_WINDOW_MS,
+    endMs: (levels.findLastIndex(isSpeech) + 1) * LEVEL_WINDOW_MS,
+  };
+  return { samples, cut: addMargins(speech, MARGINS, samples), speech, words };
+}
+
+/** The result stays inside `samples`. */
+export function addMargins(
+  speech: TimeRange,
+  { leadingMs, trailingMs }: { leadingMs: number; trailingMs: number },
+  samples: Float32Array,
+): TimeRange {
   return {
-    samples,
-    cut: {
-      startMs: Math.max(startMs - LEADING_MARGIN_MS, 0),
-      endMs: Math.min(endMs + TRAILING_MARGIN_MS, getDurationMs(samples)),
-    },
-    speech: { startMs, endMs },
-    words,
+    startMs: Math.max(speech.startMs - leadingMs, 0),
+    endMs: Math.min(speech.endMs + trailingMs, getDurationMs(samples)),
   };
 }

@@ -11,7 +11,7 @@ import { tokenizeText } from "../../text/tokenize";
 import { encodeSamples } from "../signal/ffmpeg";
 import { SAMPLES_PER_MS } from "../signal/samples";
 
-export const PAUSE_MS = 500;
+const PAUSE_MS = 500;
 
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), "oriole-audio-test-"));
@@ -38,7 +38,7 @@ function getBytes(samples) {
 }
 
 /** Stands in for a human reader: flite with its own lexicon and pace, trimmed by ffmpeg. */
-export function readAloud(text) {
+function synthesizeReading(text) {
   const wavPath = path.join(createTemporaryDirectory(), "speech.wav");
   execFileSync("flite", ["-voice", "rms", "-t", text, "-o", wavPath]);
   const trim = "silenceremove=start_periods=1:start_threshold=-45dB,areverse";
@@ -49,9 +49,9 @@ export function readAloud(text) {
   return new Float32Array(new Uint8Array(bytes).buffer);
 }
 
-/** Joins texts and sounds with pauses, and returns where each of them lies. */
+/** Joins texts and sounds with pauses, and returns the time range of each. */
 export function createRecording(items) {
-  const parts = items.map((item) => (typeof item === "string" ? readAloud(item) : item));
+  const parts = items.map((item) => (typeof item === "string" ? synthesizeReading(item) : item));
   let endMs = 0;
   const ranges = parts.map((part) => {
     const startMs = endMs + PAUSE_MS;
