@@ -86,7 +86,7 @@ type TokenText = {
   hasTrailingSpace: boolean;
 };
 
-export type PunctuationToken = TokenText & { wordId: null };
+type PunctuationToken = TokenText & { wordId: null };
 
 export type WordToken = TokenText & {
   wordId: string;

@@ -1,4 +1,4 @@
-export type LicenceCategory = "phonetics" | "voice" | "font" | "icons" | "software";
+type LicenceCategory = "phonetics" | "voice" | "font" | "icons" | "software";
 
 export type Licence = {
   name: string;

@@ -9,7 +9,7 @@ import { ATTEMPT_KINDS, type AttemptKind, type StudySession, type TestAttempt } 
 export type BookSummary = { percent: number; finishedLessonCount: number };
 
 export type HeardLesson = { lesson: Lesson; seconds: number };
-export type PracticeResult = { kind: AttemptKind; correctCount: number; totalCount: number };
+type PracticeResult = { kind: AttemptKind; correctCount: number; totalCount: number };
 
 export type DaySummary = {
   /** In reading order. */

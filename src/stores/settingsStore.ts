@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import type { Settings } from "@/src/domain/settings";
 import type { SettingsRepository } from "@/src/storage/settingsRepository";
 
-export type SettingsState = Settings & {
+type SettingsState = Settings & {
   /** Applies `changes` at once. If saving fails, restores the saved values and rejects. */
   updateSettings: (changes: Partial<Settings>) => Promise<void>;
 };

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 export type Toast = { message: string; action?: { label: string; onPress: () => void } };
 
-export type ToastState = {
+type ToastState = {
   toast: Toast | null;
   /** Replaces the visible toast. */
   showToast: (toast: Toast) => void;

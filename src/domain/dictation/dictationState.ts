@@ -1,6 +1,6 @@
 import type { DictationItem } from "./dictationItems";
 
-export type DictationPhase =
+type DictationPhase =
   "firstReading" | "betweenReadings" | "secondReading" | "writing" | "paused" | "finished";
 
 export type DictationState = {
