@@ -35,6 +35,8 @@ module.exports = {
     "@shopify/flash-list/jestSetup",
     "<rootDir>/src/testFixtures/setupJest.ts",
   ],
-  setupFilesAfterEnv: ["<rootDir>/src/testFixtures/setupReactQuery.ts"],
+  setupFilesAfterEnv: ["<rootDir>/src/testFixtures/setupTests.ts"],
+  // Services live as long as the app and have no teardown, so a real timer would outlive its test.
+  fakeTimers: { enableGlobally: true, doNotFake: ["nextTick", "queueMicrotask", "setImmediate"] },
   testTimeout: 30_000,
 };

@@ -24,7 +24,7 @@ export function renderScreen(services) {
   return renderWithServices(<DictationScreen route={route} />, services);
 }
 
-/** Needs fake timers. The constant random source keeps the words in alphabetical order. */
+/** The constant random source keeps the words in alphabetical order. */
 export async function openSetup({ newWordIds = [], render = renderScreen, platform } = {}) {
   const services = await createTestServices({ platform, device: { getRandom: () => 0 } });
   const { audio } = services.doubles;

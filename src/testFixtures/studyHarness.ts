@@ -10,7 +10,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 const ALL_TIME = { startedAt: 0, endedAt: Number.MAX_SAFE_INTEGER };
 const STATUS_INTERVAL_MS = 250;
 
-/** A study timer on real SQLite. Needs Jest's fake timers. `localTime` is in Asia/Shanghai. */
+/** A study timer on real SQLite. `localTime` is in Asia/Shanghai. */
 export async function createStudyHarness(localTime = "2027-03-10T16:00") {
   const database = await openMemoryDatabase();
   const studyRepository = createStudyRepository(database);

@@ -10,6 +10,9 @@ function createBilling({ isConnected = true, ...options } = {}) {
   });
 }
 
+// Each call resolves from a timeout.
+jest.useRealTimers();
+
 test.each(["getProduct", "buy", "restore"])("%s gives a connection error offline", async (name) => {
   const billing = createBilling({ isConnected: false });
 

@@ -1,6 +1,6 @@
-import { act, renderHook } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { renderHook } from "@testing-library/react-native";
 
+import { changeAppState } from "@/src/testFixtures/appState";
 import { createTestServices } from "@/src/testFixtures/createTestServices";
 
 import { useDeviceLanguage } from "../useDeviceLanguage";
@@ -12,10 +12,9 @@ test("follows a device language that changed while the app was in the background
   await renderHook(useDeviceLanguage, {
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  const [, onAppStateChange] = AppState.addEventListener.mock.lastCall;
 
   getLanguageCode.mockReturnValue("zh");
-  await act(() => onAppStateChange("active"));
+  await changeAppState("active");
 
   expect(services.i18n.language).toBe("zh");
 });

@@ -2,7 +2,6 @@ import { setImmediate } from "node:timers/promises";
 
 import { buildLesson } from "../builders";
 import { createTestServices } from "../createTestServices";
-import { installFakeTimers } from "../fakeTimers";
 import { createMemoryKeyValueStorage } from "../memoryStorage";
 import { buildLessonAudio, computeSha256, readFrameLabel } from "./audioServerDouble";
 import { createMemoryAudioFileStore } from "./memoryAudioFileStore";
@@ -61,7 +60,8 @@ export async function createPlaybackHarness({
   audioFileStore = createMemoryAudioFileStore(),
   keyValueStorage = createMemoryKeyValueStorage(),
 } = {}) {
-  installFakeTimers();
+  // After `restart`, no timer of the previous app may fire.
+  jest.clearAllTimers();
   let time = 0;
   const services = await createTestServices({
     platform,

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
+import { changeAppState } from "@/src/testFixtures/appState";
 import { createTestServices } from "@/src/testFixtures/createTestServices";
 import {
   openSetup,
@@ -10,10 +10,7 @@ import {
   startDictation,
   STEP_MS,
 } from "@/src/testFixtures/dictationScreen";
-import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import { PLATFORMS } from "@/src/testFixtures/playback/audioDouble";
-
-beforeEach(installFakeTimers);
 
 describe.each(PLATFORMS)("dictation audio on %s", (platform) => {
   test("pauses a playing lesson when the set-up opens", async () => {
@@ -61,12 +58,9 @@ describe.each(PLATFORMS)("dictation audio on %s", (platform) => {
   });
 
   test("pauses in the background", async () => {
-    AppState.addEventListener.mockClear();
     const { audio } = await startDictation({ platform });
 
-    await act(() =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener("background")),
-    );
+    await changeAppState("background");
 
     expect(screen.getByText("Paused")).toBeOnTheScreen();
     expect(audio.players.size).toBe(0);

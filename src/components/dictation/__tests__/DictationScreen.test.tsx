@@ -6,13 +6,10 @@ import {
   renderInApp,
   startDictation,
 } from "@/src/testFixtures/dictationScreen";
-import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 
 const ALL_TIME = { startedAt: 0, endedAt: Number.MAX_SAFE_INTEGER };
 
 const findButton = (name) => screen.findByRole("button", { name });
-
-beforeEach(installFakeTimers);
 
 async function openAnswerSheet(options) {
   const context = await startDictation(options);

@@ -40,12 +40,14 @@ test("shows progress until the download is cancelled", async () => {
 });
 
 test("says how many lessons failed", async () => {
+  const logWarning = jest.spyOn(console, "warn").mockImplementationOnce(() => {});
   const { user, lessons, server } = await openDownloads();
   server.failingAudioKeys.add(lessons[1].audioKey);
 
   await user.press(await findButton(/^Download all/));
 
   expect(await screen.findByRole("alert")).toHaveTextContent(/^1 lesson couldn't be downloaded/);
+  expect(logWarning.mock.lastCall[0]).toContain(lessons[1].id);
 });
 
 test("asks for a connection when offline", async () => {

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildNewWord } from "@/src/testFixtures/builders";
-import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import {
   createPracticeServices,
   findEnabledButton,
@@ -9,8 +8,6 @@ import {
   leaveFeedback,
   renderPractice,
 } from "@/src/testFixtures/practiceScreens";
-
-beforeEach(installFakeTimers);
 
 /** Spells `correctWordIds` correctly, and presses Show answer for `missedWordIds`. */
 async function openSummary({ correctWordIds = [], missedWordIds = [], newWords = [] }) {

@@ -8,7 +8,6 @@ test.each([
 ])(
   "a tap $delayMs ms after the result appears calls onPress $expectedCallCount times",
   async ({ delayMs, expectedCallCount }) => {
-    jest.useFakeTimers();
     const onPress = jest.fn();
     await render(
       <ResultButtons

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
+import { changeAppState } from "@/src/testFixtures/appState";
 import { createTestServices } from "@/src/testFixtures/createTestServices";
 import { renderWithServices } from "@/src/testFixtures/renderWithServices";
 
@@ -110,13 +110,11 @@ test("shows new study time while it is open", async () => {
 test("moves to the new day when the app returns after midnight", async () => {
   const { services, clock, addListening } = await createServices();
   await addListening({ minutes: 12 });
-  AppState.addEventListener.mockClear();
   await openProgress(services);
   await screen.findByRole("img", { name: "Today 12 min" });
 
   clock.time += DAY_MS;
-  const listeners = AppState.addEventListener.mock.calls.map(([, listener]) => listener);
-  await act(() => listeners.forEach((listener) => listener("active")));
+  await changeAppState("active");
 
   expect(await screen.findByRole("img", { name: "Wed 12 min" })).toBeOnTheScreen();
 });

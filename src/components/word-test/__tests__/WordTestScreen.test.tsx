@@ -1,7 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 
-import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import {
   createPracticeServices,
   findEnabledButton,
@@ -25,8 +24,6 @@ const getWrongOption = () =>
 const findNextButton = () => screen.findByRole("button", { name: "Next" });
 const unlockBook = (services) =>
   act(() => services.settingsStore.getState().updateSettings({ unlocked: true }));
-
-beforeEach(installFakeTimers);
 
 test("asks ten questions with four options when New Words is empty", async () => {
   await renderPractice("WordTest", { kind: "newWords" });

@@ -1,12 +1,9 @@
 import { sumRecentDays } from "@/src/domain/studyTime";
 import { createProgressRepository } from "@/src/storage/progressRepository";
 import { newWords } from "@/src/storage/schema";
-import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import { createStudyHarness, HOUR_MS, MINUTE_MS } from "@/src/testFixtures/studyHarness";
 
 const READER = { lessonId: "a", wordId: null };
-
-beforeEach(installFakeTimers);
 
 async function getLastTwoDays({ listSessions, getTime }) {
   return sumRecentDays(await listSessions(), getTime())

@@ -1,9 +1,6 @@
-import { installFakeTimers } from "@/src/testFixtures/fakeTimers";
 import { createStudyHarness, HOUR_MS, MINUTE_MS } from "@/src/testFixtures/studyHarness";
 
 const READER = { lessonId: "a", wordId: null };
-
-beforeEach(installFakeTimers);
 
 test("counts the time on a study screen", async () => {
   const { timer, advanceTimers, getSavedSeconds } = await createStudyHarness();
