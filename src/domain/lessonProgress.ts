@@ -2,7 +2,7 @@ import { intersection } from "es-toolkit/array/intersection";
 import { maxBy } from "es-toolkit/array/maxBy";
 
 import type { Lesson } from "./content";
-import { isLessonLocked } from "./lessonAccess";
+import { isLessonLocked, type LessonAccess } from "./lessonAccess";
 import type { LessonProgress } from "./records";
 
 export type ProgressByLessonId = ReadonlyMap<string, LessonProgress>;
@@ -19,7 +19,7 @@ export function getLessonPercent(lesson: Lesson, progress: LessonProgress | unde
 export function findRecentLesson(
   lessons: Lesson[],
   progressByLessonId: ProgressByLessonId,
-  access: { isUnlocked: boolean },
+  access: LessonAccess,
 ): Lesson | undefined {
   const openedLessons = lessons.filter(
     (lesson) => progressByLessonId.has(lesson.id) && !isLessonLocked(lesson, access),
@@ -36,7 +36,7 @@ export type ResumePoint = { lesson: Lesson; sentenceIndex: number };
 export function findResumePoint(
   lessons: Lesson[],
   progressByLessonId: ProgressByLessonId,
-  access: { isUnlocked: boolean },
+  access: LessonAccess,
 ): ResumePoint | undefined {
   const playableLessons = lessons.filter((lesson) => !isLessonLocked(lesson, access));
   const lesson = findRecentLesson(lessons, progressByLessonId, access) ?? playableLessons[0];

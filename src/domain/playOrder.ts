@@ -1,10 +1,8 @@
 import type { Lesson } from "./content";
-import { isLessonLocked } from "./lessonAccess";
+import { isLessonLocked, type LessonAccess } from "./lessonAccess";
 import type { PlayMode } from "./settings";
 
 export type LoopMode = "none" | "single" | "all";
-
-type Access = { isUnlocked: boolean };
 
 export function isSentenceMode(playMode: PlayMode): boolean {
   return playMode === "single" || playMode === "singleLoop";
@@ -24,7 +22,7 @@ export function getLoopMode(
 export function listFollowingLessons(
   lessons: Lesson[],
   lessonId: string,
-  access: Access,
+  access: LessonAccess,
 ): Lesson[] {
   const startIndex = lessons.findIndex((lesson) => lesson.id === lessonId) + 1;
   return [...lessons.slice(startIndex), ...lessons.slice(0, startIndex)].filter(
@@ -35,7 +33,7 @@ export function listFollowingLessons(
 export function findNextLesson(
   lessons: Lesson[],
   lessonId: string,
-  access: Access,
+  access: LessonAccess,
 ): Lesson | undefined {
   return listFollowingLessons(lessons, lessonId, access)[0];
 }
@@ -44,7 +42,7 @@ export function findNextLesson(
 export function findNextSentenceId(
   lessons: Lesson[],
   { lesson, sentenceId }: { lesson: Lesson; sentenceId: string },
-  { playMode, isUnlocked }: Access & { playMode: PlayMode },
+  { playMode, isUnlocked }: LessonAccess & { playMode: PlayMode },
 ): string | undefined {
   const nextSentenceId = lesson.sentenceIds[lesson.sentenceIds.indexOf(sentenceId) + 1];
   if (nextSentenceId !== undefined) return nextSentenceId;
