@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useState } from "react";
 
-/** Holds back Back, and any exit passed to `requestLeave`, until the user confirms it. */
+/** Defers the back action, and any exit passed to `requestLeave`, until the user confirms it. */
 export function useLeaveConfirmation(hasUnsavedWork: boolean) {
   const navigation = useNavigation();
   const [request, setRequest] = useState<{ leave: () => void } | null>(null);

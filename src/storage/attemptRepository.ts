@@ -48,7 +48,8 @@ export function createAttemptRepository(database: Database, { getTime, createId 
 
 /**
  * Seeks each word's latest attempt in the index, so the cost does not grow with the history.
- * CROSS JOIN fixes SQLite's join order. The answers of one batch share a time, and a wrong one wins.
+ * CROSS JOIN fixes SQLite's join order. The answers of one batch share a time, and a
+ * wrong one sorts first.
  */
 async function selectIncorrectWordIds(db: QueryBuilder, wordIds: string[]): Promise<string[]> {
   const rows = await db.values<[string]>(sql`

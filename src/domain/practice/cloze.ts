@@ -19,9 +19,9 @@ const CONTENT_PARTS_OF_SPEECH: PartOfSpeech[] = ["noun", "verb", "adjective", "a
 /** The right option is `token.surface`. */
 export type ClozeBlank = { token: WordToken; options: string[] };
 
-type ClozeOptions = {
+type ClozeContext = {
   index: DistractorIndex;
-  /** The blanks of the previous try, which are avoided where the sentence allows. */
+  /** The blanks of the previous attempt, which are avoided where the sentence allows. */
   previousBlanks: ClozeBlank[];
   getRandom: RandomSource;
 };
@@ -30,7 +30,7 @@ type ClozeOptions = {
 export function createCloze(
   book: Book,
   lessonId: string,
-  { index, previousBlanks, getRandom }: ClozeOptions,
+  { index, previousBlanks, getRandom }: ClozeContext,
 ): ClozeBlank[] {
   const blanks: ClozeBlank[] = [];
   for (const sentence of book.getSentences(lessonId)) {
@@ -87,8 +87,8 @@ function rankTokens(
   previousBlanks: ClozeBlank[],
 ): WordToken[] {
   const tokens = book.getTokens(sentence.id).filter(isWordToken);
-  // From the worst drawback to the mildest.
-  const drawbacks: ((token: WordToken) => boolean)[] = [
+  // Sort keys, the most significant first.
+  const penalties: ((token: WordToken) => boolean)[] = [
     (token) => isNameToken(book, token),
     (token) => !isContentToken(book, token),
     (token) => token.phraseId !== null,
@@ -106,7 +106,7 @@ function rankTokens(
   ];
   return sortBy(
     shuffle(tokens, getRandom),
-    drawbacks.map((hasDrawback) => (token: WordToken) => Number(hasDrawback(token))),
+    penalties.map((hasPenalty) => (token: WordToken) => Number(hasPenalty(token))),
   );
 }
 

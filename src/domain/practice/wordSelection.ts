@@ -7,7 +7,7 @@ import { pickWeighted, shuffle, type RandomSource } from "./random";
 const SESSION_LENGTH = 10;
 const NEW_WORD_PROBABILITY = 0.7;
 /** With this many new words, a session has at least `MIN_NEW_WORD_ITEM_COUNT` items on them. */
-const MIN_NEW_WORD_COUNT_FOR_FLOOR = 3;
+const NEW_WORD_COUNT_THRESHOLD = 3;
 const MIN_NEW_WORD_ITEM_COUNT = 5;
 
 export type WordPools = {
@@ -25,7 +25,7 @@ export type SelectionOptions = {
 
 type Candidate = { wordId: string; weight: number };
 
-/** The ids of a session's words, in order. Shorter than a session only when the pools run out. */
+/** The ids of a session's words, in order. Shorter than a session only when the pools are exhausted. */
 export function selectMixedWords(pools: WordPools, options: SelectionOptions): string[] {
   const { getRandom } = options;
   const newWords = pools.newWords.map(({ wordId, mastery }) => ({
@@ -36,8 +36,8 @@ export function selectMixedWords(pools: WordPools, options: SelectionOptions): s
   const firstWordIds = pools.firstWordId === null ? [] : [pools.firstWordId];
 
   const drawnCount = drawNewWordItemCount(SESSION_LENGTH - firstWordIds.length, getRandom);
-  const floor = newWords.length >= MIN_NEW_WORD_COUNT_FOR_FLOOR ? MIN_NEW_WORD_ITEM_COUNT : 0;
-  const newWordEndIndex = firstWordIds.length + Math.max(drawnCount, floor);
+  const minCount = newWords.length >= NEW_WORD_COUNT_THRESHOLD ? MIN_NEW_WORD_ITEM_COUNT : 0;
+  const newWordEndIndex = firstWordIds.length + Math.max(drawnCount, minCount);
 
   let wordIds = appendWords(firstWordIds, newWords, newWordEndIndex, options);
   wordIds = appendWords(wordIds, lessonWords, SESSION_LENGTH, options);
@@ -54,12 +54,12 @@ export function selectListedWords(
   return separateRepeats([], rounds.slice(0, SESSION_LENGTH));
 }
 
-/** How many of `itemCount` items fall to New Words, before the floor and the cap apply. */
+/** How many of `itemCount` items are drawn from New Words, before the minimum and the occurrence limit. */
 export function drawNewWordItemCount(itemCount: number, getRandom: RandomSource): number {
   return range(itemCount).filter(() => getRandom() < NEW_WORD_PROBABILITY).length;
 }
 
-/** Draws from `pool` until the list has `targetLength` words or the pool is used up. */
+/** Draws from `pool` until the list has `targetLength` words or the pool is exhausted. */
 function appendWords(
   selectedWordIds: string[],
   pool: Candidate[],

@@ -15,7 +15,7 @@ type FetchOptions = { signal: AbortSignal; onProgress: (progress: number) => voi
 
 export type AudioFetcher = ReturnType<typeof createAudioFetcher>;
 
-/** Chooses a lesson's audio version, fetches it and verifies it. */
+/** Selects a lesson's audio version, fetches it and verifies it. */
 export function createAudioFetcher({ api, computeSha256, getMonotonicTime }: Dependencies) {
   let catalogue: { lessons: CatalogueLesson[]; expiryTime: number } | null = null;
 

@@ -52,7 +52,7 @@ export async function openLessonAudioCache(dependencies: Dependencies) {
       return fileName.endsWith(getFileNameSuffix(await computeSha256(bytes))) ? bytes : null;
     },
 
-    /** The previous version is deleted last, so that one whole version survives any interruption. */
+    /** The previous version is deleted last, so that an interruption leaves one complete version. */
     async save(
       lesson: Lesson,
       { audioVersion, sha256 }: AudioVersion,
@@ -74,24 +74,24 @@ export async function openLessonAudioCache(dependencies: Dependencies) {
 /** Also deletes every other file: an interrupted download, or audio for earlier timings. */
 async function indexFiles({ lessons, directory, settingsStore }: Dependencies) {
   const { audioCache } = settingsStore.getState();
-  const unclaimedNames = new Set(await directory.listNames());
+  const unindexedNames = new Set(await directory.listNames());
   const cachedAudioByLessonId = new Map<string, CachedAudio>();
 
   const indexLesson = async (lesson: Lesson) => {
     const audioVersion = audioCache[lesson.id];
     if (audioVersion === undefined) return;
     const prefix = getFileNamePrefix(lesson, audioVersion);
-    const fileName = [...unclaimedNames].find(
+    const fileName = [...unindexedNames].find(
       (name) => name.startsWith(prefix) && name.endsWith(".mp3"),
     );
     if (fileName === undefined) return;
-    unclaimedNames.delete(fileName);
+    unindexedNames.delete(fileName);
     const byteLength = (await directory.getByteLength(fileName)) ?? 0;
     cachedAudioByLessonId.set(lesson.id, { fileName, audioVersion, byteLength });
   };
 
   await Promise.all(lessons.map(indexLesson));
-  await Promise.all([...unclaimedNames].map(directory.deleteFile));
+  await Promise.all([...unindexedNames].map(directory.deleteFile));
   return cachedAudioByLessonId;
 }
 

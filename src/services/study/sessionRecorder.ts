@@ -64,7 +64,7 @@ export function createSessionRecorder(dependencies: Dependencies) {
     }
   }
 
-  /** Time that fails to save is kept for the next call. A run of failures is reported once. */
+  /** Time that fails to save is kept for the next call. Consecutive failures are reported once. */
   async function saveIncrements(): Promise<void> {
     const increments = unsavedIncrements;
     if (increments.length === 0) return;

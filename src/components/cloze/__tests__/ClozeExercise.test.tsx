@@ -70,7 +70,7 @@ test("shows the translation in the English-only reading mode", async () => {
   expect(screen.getByText(services.book.getSentences(lesson.id)[0].zh)).toBeOnTheScreen();
 });
 
-test("hides the English title, which could give a blank away", async () => {
+test("hides the English title, which could reveal an answer", async () => {
   const { lesson } = await openCloze();
 
   expect(screen.queryByText(lesson.title)).not.toBeOnTheScreen();
@@ -167,7 +167,7 @@ test("keeps the answers for another Submit after a failed save", async () => {
   expect(await screen.findByRole("heading", { name: /^Score/ })).toBeOnTheScreen();
 });
 
-test("starts another try with empty blanks", async () => {
+test("starts another attempt with empty blanks", async () => {
   const { user, blanks } = await openCloze();
   await submitBlanks(blanks);
 
@@ -176,7 +176,7 @@ test("starts another try with empty blanks", async () => {
   expect(screen.getByLabelText(/^0 of \d+ blanks filled$/)).toBeOnTheScreen();
 });
 
-test("leaves without a question before the first choice", async () => {
+test("leaves without a confirmation before the first choice", async () => {
   const { user } = await openCloze();
 
   await user.press(getButton("Leave Cloze"));

@@ -87,7 +87,7 @@ test("offers another round when nothing was missed", async () => {
   expect(await screen.findByLabelText("Question 1 of 2")).toBeOnTheScreen();
 });
 
-test("leads back with Done", async () => {
+test("navigates back with Done", async () => {
   const { user } = await openSummary({ correctWordIds: ["library"] });
 
   await user.press(await findEnabledButton("Done"));

@@ -94,7 +94,7 @@ test("suggests the English keyboard after Chinese characters", async () => {
 test.each([
   [["anser"], "Not “anser”. 2 more tries.", "Hint: a _ _ _ _ _"],
   [["anser", "ansor"], "Not “ansor”. One more try.", "Hint: a _ s _ e _"],
-])("grows the hint after %j", async (inputs, expectedStatus, expectedHint) => {
+])("reveals more letters after %j", async (inputs, expectedStatus, expectedHint) => {
   const { user } = await openSpelling();
 
   await checkSpellings(user, ...inputs);

@@ -156,7 +156,7 @@ test("pauses the lesson on entry", async () => {
   expect(services.playerStore.getState().status).toBe("paused");
 });
 
-test("leads from a locked unit to Unlock", async () => {
+test("navigates from a locked unit to Unlock", async () => {
   const { user } = await renderPractice("WordTest", { kind: "unit", unitNumber: 2 });
   expect(screen.getByRole("heading", { name: "These words are locked" })).toBeOnTheScreen();
 

@@ -105,7 +105,7 @@ test("does not repeat a word that is in both pools", () => {
   expect(Math.max(...sessions.map(getMaxOccurrenceCount))).toBe(1);
 });
 
-test("fills the session with new words when the lesson has none to give", () => {
+test("fills the session with new words when the lesson pool is empty", () => {
   const sessions = selectSessions({ newWords: buildNewWords(20), lessonWordIds: [] });
 
   expect(uniq(sessions.map(({ length }) => length))).toEqual([10]);
@@ -123,7 +123,7 @@ test("asks the chosen word first", () => {
   expect(uniq(sessions.map((wordIds) => wordIds[0]))).toEqual(["chosen"]);
 });
 
-test("counts the chosen word towards its cap", () => {
+test("counts the chosen word towards maxOccurrenceCount", () => {
   const sessions = selectSessions({ firstWordId: "new-0", newWords: buildNewWords(1) });
 
   expect(Math.max(...sessions.map(getMaxOccurrenceCount))).toBe(3);

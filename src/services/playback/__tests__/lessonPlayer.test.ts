@@ -66,7 +66,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     expect(app.heardSentenceIds).toEqual(["a-2", "a-2"]);
   });
 
-  test("a tap wins over an end-of-lesson event that is still in transit", async () => {
+  test("a tap overrides a pending end-of-lesson event", async () => {
     const app = await createHarness();
     await app.startPlaying("a-4");
 
@@ -78,7 +78,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     expect(app.getState().status).toBe("playing");
   });
 
-  test("a pause wins over a track change that is still in transit", async () => {
+  test("a pause overrides a pending track change event", async () => {
     const app = await createHarness();
     await app.startPlaying("a-1");
 

@@ -124,7 +124,7 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
     expect(app.audio.isKeptAwake()).toBe(false);
   });
 
-  test("status subscribers hear of playback several times a second, and of its end", async () => {
+  test("status subscribers are notified several times a second, and at the end", async () => {
     const app = await createHarness();
     await app.startPlaying("a-1");
     const listener = jest.fn();

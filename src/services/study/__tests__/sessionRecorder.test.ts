@@ -45,7 +45,7 @@ test("splits listening from 23:58 to 00:03 into 2 and 3 minutes", async () => {
 test.each([
   ["back an hour", -HOUR_MS],
   ["forward a day", 24 * HOUR_MS],
-])("saves the time really studied when the clock moves %s", async (_description, offsetMs) => {
+])("saves the elapsed time when the clock moves %s", async (_description, offsetMs) => {
   const { playLesson, shiftWallClock, listSessions } = await createStudyHarness();
 
   playLesson("a", MINUTE_MS);
@@ -91,7 +91,7 @@ test("credits a practised word only if it is a new word", async () => {
   ]);
 });
 
-test("adds up visits that are shorter than a second", async () => {
+test("accumulates activities that are shorter than a second", async () => {
   const harness = await createStudyHarness();
 
   for (let visitCount = 0; visitCount < 10; visitCount++) readFor(harness, 600);
@@ -118,13 +118,13 @@ describe("when saving fails", () => {
     expect(await getSavedSeconds()).toBe(60);
   });
 
-  test("reports a run of failures once", async () => {
+  test("reports consecutive failures once", async () => {
     const { reportSaveError } = await readWithFailingWrites();
 
     expect(reportSaveError).toHaveBeenCalledTimes(1);
   });
 
-  test("does not bring the unsaved time back after a reset", async () => {
+  test("discards the unsaved time on a reset", async () => {
     const { recorder, getSavedSeconds } = await readWithFailingWrites();
 
     await recorder.resetProgress();

@@ -110,7 +110,7 @@ function reportMissing({ sentences, startMs }: Region): Alignment {
   };
 }
 
-/** With both boundaries the editor vouches for the sentence, whatever the decoder hears. */
+/** A sentence with both boundaries corrected is accepted, whatever the decoder's result. */
 function getCorrectedRange(sentence: TranscriptSentence | undefined): TimeRange | null {
   if (!sentence || sentence.speechStartMs === null || sentence.speechEndMs === null) return null;
   return { startMs: sentence.speechStartMs, endMs: sentence.speechEndMs };

@@ -19,7 +19,7 @@ import {
 const DECODER_FRAME_MS = 10;
 const DECODER_INPUT_OPTIONS = ["-ar", "16000", "-f", "s16le"];
 const SILENCE_PROBABILITY = "0.1";
-/** Wide enough to keep a path that squeezes in a word which the reader left out. */
+/** Wide enough to keep a path that includes a word which the reader omitted. */
 const BEAM = "1e-120";
 
 /** `score` is the acoustic log-likelihood relative to the best state of each frame: 0 at best. */

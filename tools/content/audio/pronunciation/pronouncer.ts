@@ -29,7 +29,7 @@ export class Pronouncer {
   constructor(overrideRows: PronunciationRow[], clips: ClipInput[]) {
     const audioKeys = new Set(clips.map(({ audioKey }) => audioKey));
     overrideRows.forEach((row) => this.addOverride(row, audioKeys));
-    // An example's other words have no annotation, so a headword ("read") beats an equal form.
+    // An example's other words have no annotation, so a headword ("read") is preferred to a form.
     for (const { text, word } of clips.filter((clip) => !clip.isExample)) {
       const current = this.entriesByText.get(text.toLowerCase());
       if (!current || (current.formLabel !== null && word.formLabel === null)) {
