@@ -103,6 +103,7 @@ export async function createPlaybackHarness({
     getElapsedMs: () => time,
     getToastMessage: () => services.toastStore.getState().toast?.message ?? null,
     getDownload: (lessonId) => services.downloadStore.getState().downloadsByLessonId[lessonId],
+    listLessonFileNames: () => [...audioFileStore.lessons.files.keys()],
     updateSettings: (changes) => settingsStore.getState().updateSettings(changes),
 
     async getProgress(lessonId) {
