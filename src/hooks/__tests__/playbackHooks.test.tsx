@@ -21,7 +21,7 @@ async function createHarness() {
   const app = await createPlaybackHarness();
   app.areTimersRunning = true;
   const wrapper = ({ children }) => <ServicesContext value={app}>{children}</ServicesContext>;
-  return { app, wrapper, advance: (durationMs) => act(() => app.advance(durationMs)) };
+  return { app, wrapper, advance: (durationMs) => act(() => app.advanceTime(durationMs)) };
 }
 
 beforeEach(() => void (AppState.currentState = "active"));
@@ -98,7 +98,7 @@ test("the sleep timer's minutes are rounded up", async () => {
   app.player.setSleepTimer(10);
   const { result } = await renderHook(useSleepTimerMinutes, { wrapper });
 
-  await act(() => app.advance(90_000, { deliveryIntervalMs: 10_000 }));
+  await act(() => app.advanceTime(90_000, { deliveryIntervalMs: 10_000 }));
 
   expect(result.current).toBe(9);
 });

@@ -125,7 +125,7 @@ export async function createPlaybackHarness({
       }
     },
 
-    async advance(durationMs, { deliveryIntervalMs = STEP_MS } = {}) {
+    async advanceTime(durationMs, { deliveryIntervalMs = STEP_MS } = {}) {
       await harness.flush();
       for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += deliveryIntervalMs) {
         harness.advanceWithoutEvents(deliveryIntervalMs);
@@ -138,7 +138,7 @@ export async function createPlaybackHarness({
     async startPlaying(sentenceId) {
       await harness.player.prepareLesson(book.getSentence(sentenceId).lessonId);
       harness.player.playSentence(sentenceId);
-      await harness.advance(START_MS);
+      await harness.advanceTime(START_MS);
     },
 
     /** The app after a restart, on the same stored settings and files. */

@@ -46,7 +46,7 @@ describe("a first download", () => {
     const app = await createPlaybackHarness();
     app.server.isHoldingCatalogue = app.server.isHoldingAudio = true;
     void app.downloads.downloadLesson("a");
-    await app.advance(10_000);
+    await app.advanceTime(10_000);
 
     [...app.server.heldRequests][0].resolve();
     await app.flush();

@@ -17,7 +17,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     const app = await createHarness();
 
     await app.startPlaying("d-4");
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.getAudibleSentenceId()).toBe("a-1");
     expect(app.getState()).toMatchObject({ lessonId: "a", sentenceId: "a-1" });
@@ -37,11 +37,11 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     await app.player.prepareLesson("a");
     app.server.isHoldingAudio = true;
     await app.startPlaying("a-4");
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
     expect(app.getState()).toMatchObject({ status: "loading", sentenceId: "a-4" });
 
     app.server.releaseRequests();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-4", "c-1"]);
   });
@@ -51,11 +51,11 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     await app.player.prepareLesson("a");
     app.server.isHoldingAudio = true;
     await app.startPlaying("a-4");
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
 
     app.player.pause();
     app.server.releaseRequests();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-4"]);
   });
@@ -67,7 +67,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     await app.startPlaying("a-4");
     expect(app.getToastMessage()).toBeNull();
 
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-4", "d-1"]);
     expect(app.getToastMessage()).toContain("Title of c");
@@ -79,7 +79,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     app.server.setConnected(false);
 
     await app.startPlaying("c-4");
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.heardSentenceIds).toEqual(["c-4", "c-1"]);
   });
@@ -88,7 +88,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     const app = await createHarness();
 
     await app.startPlaying("a-1");
-    await app.advance(4 * LESSON_MS);
+    await app.advanceTime(4 * LESSON_MS);
 
     expect(app.getToastMessage()).toBeNull();
   });
@@ -98,7 +98,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     await app.startPlaying("a-4");
 
     await app.updateSettings({ unlocked: true });
-    await app.advance(SENTENCE_MS + START_MS);
+    await app.advanceTime(SENTENCE_MS + START_MS);
 
     expect(app.getAudibleSentenceId()).toBe("b-1");
   });
@@ -108,7 +108,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     await app.startPlaying("a-4");
 
     await app.updateSettings({ playMode: "full" });
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.getState()).toMatchObject({ status: "ended", lessonId: "a" });
   });
@@ -121,7 +121,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
 
     await app.updateSettings({ playMode: "full" });
     app.server.releaseRequests();
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-4"]);
   });
@@ -131,7 +131,7 @@ describe.each(PLATFORMS)("bookLoop on %s", (platform) => {
     const unlockedIds = ["a", "c", "d"].flatMap((id) => app.book.getLesson(id).sentenceIds);
 
     await app.startPlaying("a-1");
-    await app.advance(60 * 60_000, { deliveryIntervalMs: 500 });
+    await app.advanceTime(60 * 60_000, { deliveryIntervalMs: 500 });
 
     expect(app.heardSentenceIds.length).toBeGreaterThan(2400);
     expect(app.heardSentenceIds).toEqual(

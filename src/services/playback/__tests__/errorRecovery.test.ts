@@ -36,7 +36,7 @@ describe.each(PLATFORMS)("recovery on %s", (platform) => {
     damageFiles(app.audioFileStore);
 
     app.player.playSentence("a-2");
-    await app.advance(RECOVERY_MS);
+    await app.advanceTime(RECOVERY_MS);
 
     expect(app.getAudibleSentenceId()).toBe("a-2");
     expect(app.server.audioRequests).toHaveLength(expectedDownloadCount);
@@ -47,10 +47,10 @@ describe.each(PLATFORMS)("recovery on %s", (platform) => {
     const app = await createPreparedHarness();
     app.audioFileStore.clips.files.clear();
     app.player.playSentence("a-2");
-    await app.advance(RECOVERY_MS);
+    await app.advanceTime(RECOVERY_MS);
 
     app.audio.pressPlayPause();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getState().status).toBe("paused");
     expect(app.audio.listPlaylists()).toHaveLength(1);
@@ -63,7 +63,7 @@ describe.each(PLATFORMS)("recovery on %s", (platform) => {
     clips.writeFile = async (name, bytes) => clips.files.set(name, new Uint8Array(bytes.length));
 
     app.player.playSentence("a-2");
-    await app.advance(3 * RECOVERY_MS);
+    await app.advanceTime(3 * RECOVERY_MS);
 
     expect(app.getState()).toMatchObject({ status: "paused", sentenceId: "a-2" });
     expect(app.getToastMessage()).toBe(app.i18n.t("playback.playbackFailed"));
@@ -74,7 +74,7 @@ describe.each(PLATFORMS)("recovery on %s", (platform) => {
     app.audioFileStore.clips.writeFile = () => Promise.reject(new Error("No space left"));
 
     app.player.playSentence("c-1");
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getState().status).toBe("paused");
     expect(app.getToastMessage()).toBe(app.i18n.t("playback.playbackFailed"));

@@ -23,7 +23,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     const app = await createHarness();
 
     await app.player.prepareLesson("a");
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.heardSentenceIds).toEqual([]);
     expect(app.getState().status).toBe("idle");
@@ -34,7 +34,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     await app.startPlaying("a-1");
 
     await app.player.prepareLesson("c");
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-1", "a-2"]);
   });
@@ -48,9 +48,9 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
 
     for (const sentenceId of tappedIds) {
       app.player.playSentence(sentenceId);
-      if (intervalMs > 0) await app.advance(intervalMs);
+      if (intervalMs > 0) await app.advanceTime(intervalMs);
     }
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2", "a-3"]);
     expect(highlightedIds).toEqual(tappedIds);
@@ -61,7 +61,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     await app.startPlaying("a-2");
 
     app.player.playSentence("a-2");
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2", "a-2"]);
   });
@@ -72,7 +72,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
 
     app.advanceWithoutEvents(SENTENCE_MS);
     app.player.playSentence("a-4");
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBe("a-4");
     expect(app.getState().status).toBe("playing");
@@ -84,7 +84,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
 
     app.advanceWithoutEvents(SENTENCE_MS);
     app.player.pause();
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.getAudibleSentenceId()).toBeNull();
     expect(app.getState()).toMatchObject({ status: "paused", sentenceId: "a-2" });
@@ -94,11 +94,11 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     const app = await createHarness();
     await app.startPlaying("a-1");
     app.player.toggle();
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
     const pausedPositionMs = app.audio.getPlaylist().positionMs;
 
     app.player.toggle();
-    await app.advance(100);
+    await app.advanceTime(100);
 
     expect(app.audio.getPlaylist().positionMs).toBe(pausedPositionMs + 100);
   });
@@ -116,7 +116,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     app.player.pause();
 
     app.player[command]();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBe(expectedId);
   });
@@ -129,7 +129,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     const app = await createHarness();
 
     app.player.playLesson("a", lastSentenceId);
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBe(expectedId);
   });
@@ -139,7 +139,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     await app.startPlaying("a-1");
 
     app.player.stop();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBeNull();
     expect(app.getState()).toMatchObject({ status: "idle", lessonId: null, sentenceId: null });
@@ -157,9 +157,9 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
 
       app.player.pauseTemporarily();
       actDuringPause(app);
-      await app.advance(SENTENCE_MS);
+      await app.advanceTime(SENTENCE_MS);
       app.player.endTemporaryPause();
-      await app.advance(START_MS);
+      await app.advanceTime(START_MS);
 
       expect(app.getAudibleSentenceId()).toBe(expectedId);
     });
@@ -171,7 +171,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
 
       app.player.pauseTemporarily();
       app.player.endTemporaryPause();
-      await app.advance(START_MS);
+      await app.advanceTime(START_MS);
 
       expect(app.getAudibleSentenceId()).toBeNull();
     });
@@ -184,7 +184,7 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
       app.player.unloadLesson();
 
       app.audio[button]();
-      await app.advance(START_MS);
+      await app.advanceTime(START_MS);
 
       expect(app.getAudibleSentenceId()).toBeNull();
       expect(app.getState()).toMatchObject({ status: "paused", sentenceId: "a-2" });
@@ -195,10 +195,10 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
       await app.startPlaying("a-4");
       app.player.unloadLesson();
       app.player.playSentenceOnce("a-4");
-      await app.advance(2 * SENTENCE_MS);
+      await app.advanceTime(2 * SENTENCE_MS);
 
       app.audio.pressNext();
-      await app.advance(2 * SENTENCE_MS);
+      await app.advanceTime(2 * SENTENCE_MS);
 
       expect(app.getState().lessonId).toBe("a");
     });
@@ -209,11 +209,11 @@ describe.each(PLATFORMS)("lesson player on %s", (platform) => {
     ])("Play restarts %s", async (_title, playedMs, expectedId) => {
       const app = await createHarness();
       await app.startPlaying("a-2");
-      await app.advance(playedMs);
+      await app.advanceTime(playedMs);
       app.player.unloadLesson();
 
       app.player.toggle();
-      await app.advance(START_MS);
+      await app.advanceTime(START_MS);
 
       expect(app.getAudibleSentenceId()).toBe(expectedId);
     });

@@ -19,7 +19,7 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
     const app = await createHarness({ playMode });
 
     await app.startPlaying("a-3");
-    await app.advance(3.5 * SENTENCE_MS);
+    await app.advanceTime(3.5 * SENTENCE_MS);
 
     expect(app.heardSentenceIds).toEqual(expectedSentenceIds);
   });
@@ -33,10 +33,10 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
 
       await app.startPlaying("a-2");
       for (let playCount = 1; playCount < 20; playCount++) {
-        await app.advance(2 * SENTENCE_MS);
+        await app.advanceTime(2 * SENTENCE_MS);
         app.player.toggle();
       }
-      await app.advance(2 * SENTENCE_MS);
+      await app.advanceTime(2 * SENTENCE_MS);
 
       expect(app.heardSentenceIds).toEqual(Array(20).fill("a-2"));
       expect([...highlightedIds]).toEqual(["a-2"]);
@@ -46,10 +46,10 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
   test("single stops when the clip wraps before any status in its trailing silence", async () => {
     const app = await createHarness({ playMode: "single" });
     await app.startPlaying("a-2");
-    await app.advance(400);
+    await app.advanceTime(400);
 
     app.audio.getPlaylist().updateInterval = Infinity;
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2"]);
     expect(app.getState().status).toBe("paused");
@@ -61,7 +61,7 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
     const listener = jest.fn();
     app.playerStore.subscribe(listener);
 
-    await app.advance(3 * SENTENCE_MS);
+    await app.advanceTime(3 * SENTENCE_MS);
 
     expect(listener).not.toHaveBeenCalled();
     expect(app.getAudibleSentenceId()).toBe("a-2");
@@ -71,7 +71,7 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
     const app = await createHarness({ playMode: "full" });
 
     await app.startPlaying("a-4");
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
 
     expect(app.getState()).toMatchObject({ status: "ended", sentenceId: "a-4" });
   });
@@ -82,10 +82,10 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
   ])("%s restarts a lesson that has ended", async (_name, pressPlay) => {
     const app = await createHarness({ playMode: "full" });
     await app.startPlaying("a-4");
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
 
     pressPlay(app);
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBe("a-1");
     expect(app.getState()).toMatchObject({ status: "playing", sentenceId: "a-1" });
@@ -96,7 +96,7 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
     await app.startPlaying("a-2");
 
     await app.updateSettings({ playMode: "single" });
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2"]);
   });
@@ -104,12 +104,12 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
   test("Play in single replays a sentence that was paused after its speech", async () => {
     const app = await createHarness({ playMode: "full" });
     await app.startPlaying("a-2");
-    await app.advance(1000);
+    await app.advanceTime(1000);
     app.player.pause();
     await app.updateSettings({ playMode: "single" });
 
     app.player.toggle();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2", "a-2"]);
   });
@@ -137,7 +137,7 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
       const app = await createHarness({ playMode });
 
       app.player.playSentenceOnce("a-2");
-      await app.advance(LESSON_MS);
+      await app.advanceTime(LESSON_MS);
 
       expect(app.heardSentenceIds).toEqual(["a-2"]);
       expect(app.settingsStore.getState().playMode).toBe(playMode);
@@ -147,10 +147,10 @@ describe.each(PLATFORMS)("play modes on %s", (platform) => {
   test("Play returns to the stored mode after playSentenceOnce", async () => {
     const app = await createHarness({ playMode: "full" });
     app.player.playSentenceOnce("a-3");
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
 
     app.player.toggle();
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-3", "a-3", "a-4"]);
   });

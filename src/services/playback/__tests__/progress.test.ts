@@ -18,7 +18,7 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     await app.startPlaying("a-2");
     expect((await app.getProgress("a")).playedSentenceIds).toEqual([]);
 
-    await app.advance(SPEECH_END_MS);
+    await app.advanceTime(SPEECH_END_MS);
 
     expect((await app.getProgress("a")).playedSentenceIds).toEqual(["a-2"]);
   });
@@ -31,7 +31,7 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     await app.startPlaying("a-1");
 
     skip(app);
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect((await app.getProgress("a")).playedSentenceIds).toEqual(["a-2"]);
   });
@@ -40,7 +40,7 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     const app = await createHarness({ playMode: "bookLoop" });
     await app.startPlaying("a-1");
 
-    await app.advance(60_000);
+    await app.advanceTime(60_000);
 
     const { lessonId, sentenceId } = app.findAudibleClip();
     expect(app.getState().sentenceId).toBe(sentenceId);
@@ -56,7 +56,7 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     const recordPosition = jest.spyOn(app.progressRepository, "recordPosition");
 
     ["a-1", "a-4", "a-3"].forEach(app.player.playSentence);
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(recordPosition.mock.calls).toEqual([["a", "a-3"]]);
   });
@@ -68,7 +68,7 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     const app = await createHarness();
 
     await app.startPlaying(firstSentenceId);
-    await app.advance(5 * SENTENCE_MS);
+    await app.advanceTime(5 * SENTENCE_MS);
 
     const progressByLessonId = new Map([["a", await app.getProgress("a")]]);
     const point = findResumePoint(app.book.lessons, progressByLessonId, { isUnlocked: false });
@@ -80,7 +80,7 @@ describe.each(PLATFORMS)("progress on %s", (platform) => {
     jest.spyOn(app.progressRepository, "recordPlayedSentence").mockRejectedValue(new Error("Full"));
 
     await app.startPlaying("a-1");
-    await app.advance(SENTENCE_MS + START_MS);
+    await app.advanceTime(SENTENCE_MS + START_MS);
 
     expect(app.getToastMessage()).toBe(app.i18n.t("common.saveFailed"));
     expect(app.getAudibleSentenceId()).toBe("a-2");

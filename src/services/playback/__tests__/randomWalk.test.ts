@@ -93,7 +93,7 @@ test.each(PLATFORMS)(
       actions[actionName]();
       if (actionName in playActions) isPlaybackRequested = true;
       if (actionName in pauseActions || isInterruption) isPlaybackRequested = false;
-      await app.advance(pickItem(WAIT_DURATIONS_MS));
+      await app.advanceTime(pickItem(WAIT_DURATIONS_MS));
 
       const violation = findViolation(app, { isPlaybackRequested });
       if (violation) {

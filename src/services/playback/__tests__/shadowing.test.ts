@@ -24,7 +24,7 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
     const app = await createHarness(repeatCount, { speed });
 
     await app.startPlaying("a-3");
-    await app.advance(8 * REPETITION_MS);
+    await app.advanceTime(8 * REPETITION_MS);
 
     expect(app.heardSentenceIds).toEqual(expectedIds);
   });
@@ -38,7 +38,7 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
     const app = await createHarness(2, { playMode });
 
     await app.startPlaying("a-4");
-    await app.advance(3.5 * REPETITION_MS);
+    await app.advanceTime(3.5 * REPETITION_MS);
 
     expect(app.heardSentenceIds).toEqual(expectedIds);
   });
@@ -52,7 +52,7 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
     const app = await createHarness(2);
 
     await app.startPlaying("a-2");
-    await app.advance(elapsedMs);
+    await app.advanceTime(elapsedMs);
 
     expect(app.player.getPosition()).toMatchObject(expectedPosition);
   });
@@ -63,10 +63,10 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
   ])("%s during a later repetition starts %s from its first", async (command, expectedId) => {
     const app = await createHarness(3);
     await app.startPlaying("a-2");
-    await app.advance(REPETITION_MS + SENTENCE_MS);
+    await app.advanceTime(REPETITION_MS + SENTENCE_MS);
 
     app.player[command]();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBe(expectedId);
     expect(app.player.getPosition().repetitionNumber).toBe(1);
@@ -75,10 +75,10 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
   test("headphone Previous late in a clip restarts it only on Android", async () => {
     const app = await createHarness(2);
     await app.startPlaying("a-2");
-    await app.advance(REPETITION_MS + SENTENCE_MS);
+    await app.advanceTime(REPETITION_MS + SENTENCE_MS);
 
     app.audio.pressPrevious();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getState().sentenceId).toBe({ ios: "a-1", android: "a-2" }[platform]);
     expect(app.player.getPosition()).toMatchObject({ repetitionNumber: 1, isUserTurn: false });
@@ -87,11 +87,11 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
   test("a pause holds the user's turn where it is", async () => {
     const app = await createHarness(2);
     await app.startPlaying("a-2");
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
     const position = app.player.getPosition();
 
     app.player.pause();
-    await app.advance(REPETITION_MS);
+    await app.advanceTime(REPETITION_MS);
 
     expect(app.player.getPosition()).toEqual(position);
   });
@@ -101,7 +101,7 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
     await app.startPlaying("a-2");
 
     app.player.setShadowing(2);
-    await app.advance(2 * REPETITION_MS + START_MS);
+    await app.advanceTime(2 * REPETITION_MS + START_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2", "a-2", "a-2", "a-3"]);
   });
@@ -112,9 +112,9 @@ describe.each(PLATFORMS)("shadowing on %s", (platform) => {
     app.player.pause();
 
     app.player.setShadowing(null);
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
     app.audio.pressPlayPause();
-    await app.advance(SENTENCE_MS + START_MS);
+    await app.advanceTime(SENTENCE_MS + START_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2", "a-2", "a-3"]);
   });

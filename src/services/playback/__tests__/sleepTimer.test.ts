@@ -24,9 +24,9 @@ describe.each(PLATFORMS)("sleep timer on %s", (platform) => {
     await app.startPlaying("a-1");
     app.player.setSleepTimer(10);
 
-    await app.advance(TEN_MINUTES_MS - START_MS, { deliveryIntervalMs: 200 });
+    await app.advanceTime(TEN_MINUTES_MS - START_MS, { deliveryIntervalMs: 200 });
     expect(app.getState().status).toBe("playing");
-    await app.advance(SENTENCE_MS + START_MS);
+    await app.advanceTime(SENTENCE_MS + START_MS);
 
     expect(app.getAudibleSentenceId()).toBeNull();
     expect(app.getState().sleepTimer).toBeNull();
@@ -38,7 +38,7 @@ describe.each(PLATFORMS)("sleep timer on %s", (platform) => {
       const app = await createHarness({ playMode });
 
       await playAcrossDeadline(app, "a-2");
-      await app.advance(LESSON_MS);
+      await app.advanceTime(LESSON_MS);
 
       expect(app.heardSentenceIds).toEqual(["a-2"]);
       expect((await app.getProgress("a")).playedSentenceIds).toEqual(["a-2"]);
@@ -50,7 +50,7 @@ describe.each(PLATFORMS)("sleep timer on %s", (platform) => {
     app.player.setShadowing(2);
 
     await playAcrossDeadline(app, "a-2");
-    await app.advance(2 * LESSON_MS);
+    await app.advanceTime(2 * LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2", "a-2"]);
   });
@@ -58,10 +58,10 @@ describe.each(PLATFORMS)("sleep timer on %s", (platform) => {
   test("Play continues with the next sentence after the timer has stopped playback", async () => {
     const app = await createHarness();
     await playAcrossDeadline(app, "a-2");
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     app.player.toggle();
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-2", "a-3", "a-4"]);
   });
@@ -76,7 +76,7 @@ describe.each(PLATFORMS)("sleep timer on %s", (platform) => {
     await app.startPlaying("a-3");
 
     app.player.setSleepTimer("endOfLesson");
-    await app.advance(2 * LESSON_MS);
+    await app.advanceTime(2 * LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(expectedIds);
     expect(app.getState().sleepTimer).toBeNull();
@@ -88,7 +88,7 @@ describe.each(PLATFORMS)("sleep timer on %s", (platform) => {
     app.advanceWithoutEvents(TEN_MINUTES_MS);
 
     await app.startPlaying("a-3");
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-3", "a-4"]);
   });
@@ -108,7 +108,7 @@ describe.each(PLATFORMS)("sleep timer on %s", (platform) => {
     await playAcrossDeadline(app, "a-3");
 
     app.player.setSleepTimer(null);
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["a-3", "a-4"]);
   });

@@ -23,7 +23,7 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
     const app = await createHarness({ playMode: "bookLoop" });
 
     await app.startPlaying("a-4");
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.audio.getPlaylist()).toMatchObject({
       lockScreenMetadata: { title: "Title of c" },
@@ -47,7 +47,7 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
     app.playerStore.subscribe((state) => statuses.push(state.status));
 
     app.audio.pressPlayPause();
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(statuses).toEqual(["paused"]);
     expect(app.audio.listPlaylists().map((playlist) => playlist.registrationCount)).toEqual([1]);
@@ -63,7 +63,7 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
     await app.startPlaying("a-2");
 
     app.audio[press]();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBe(expectedId);
     expect(app.getState()).toMatchObject({ status: "playing", sentenceId: expectedId });
@@ -76,10 +76,10 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
   ])("after single has stopped, headphone %s gives %j", async (press, expectedIds) => {
     const app = await createHarness({ playMode: "single" });
     await app.startPlaying("a-2");
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
 
     app.audio[press]();
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(expectedIds);
   });
@@ -92,9 +92,9 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
       await app.startPlaying("a-4");
 
       app.audio.interrupt();
-      await app.advance(SENTENCE_MS);
+      await app.advanceTime(SENTENCE_MS);
       app.audio.interrupt();
-      await app.advance(LESSON_MS);
+      await app.advanceTime(LESSON_MS);
 
       expect(app.heardSentenceIds).toEqual(["a-4"]);
       expect(app.getState()).toMatchObject({ status: "paused", sentenceId: "a-4" });
@@ -108,7 +108,7 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
 
     app.player.playSentence("a-2");
     app.audio.interrupt();
-    await app.advance(SENTENCE_MS);
+    await app.advanceTime(SENTENCE_MS);
 
     expect(app.heardSentenceIds).toEqual([]);
     expect(app.getState().status).toBe("paused");
@@ -119,7 +119,7 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
     await app.startPlaying("a-4");
     expect(app.audio.isKeptAwake()).toBe(true);
 
-    await app.advance(2 * SENTENCE_MS);
+    await app.advanceTime(2 * SENTENCE_MS);
 
     expect(app.audio.isKeptAwake()).toBe(false);
   });
@@ -130,7 +130,7 @@ describe.each(PLATFORMS)("headphones and lock screen on %s", (platform) => {
     const listener = jest.fn();
     app.player.subscribeToStatus(listener);
 
-    await app.advance(1000);
+    await app.advanceTime(1000);
     app.audio.pressPlayPause();
     await app.flush();
 

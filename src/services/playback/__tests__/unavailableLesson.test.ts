@@ -35,7 +35,7 @@ describe.each(PLATFORMS)("a lesson that is downloading on %s", (platform) => {
 
     actDuringDownload(app);
     app.server.releaseRequests();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.heardSentenceIds).toEqual(expectedIds);
   });
@@ -44,12 +44,12 @@ describe.each(PLATFORMS)("a lesson that is downloading on %s", (platform) => {
     const app = await tapDuringDownload();
     app.server.isDown = true;
     app.server.releaseRequests();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
     expect(app.getState().status).toBe("paused");
 
     app.server.isDown = false;
     app.player.toggle();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.getAudibleSentenceId()).toBe("a-2");
   });
@@ -66,7 +66,7 @@ describe.each(PLATFORMS)("a locked lesson on %s", (platform) => {
     const app = await createPlaybackHarness({ platform });
 
     await requestLesson(app);
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.server.audioRequests).toEqual([]);
     expect(app.getState().status).toBe("idle");
@@ -78,7 +78,7 @@ describe.each(PLATFORMS)("a locked lesson on %s", (platform) => {
 
     await app.updateSettings({ unlocked: false });
     app.audio.pressPlayPause();
-    await app.advance(LESSON_MS);
+    await app.advanceTime(LESSON_MS);
 
     expect(app.heardSentenceIds).toEqual(["b-1"]);
     expect(app.getState().status).toBe("idle");

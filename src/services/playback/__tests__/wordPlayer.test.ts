@@ -27,7 +27,7 @@ describe.each(PLATFORMS)("word player on %s", (platform) => {
     await app.startPlaying("a-1");
 
     void app.wordPlayer.play("hi");
-    await app.advance(2 * WORD_DURATION_MS);
+    await app.advanceTime(2 * WORD_DURATION_MS);
 
     expect(app.getAudibleSentenceId()).toBeNull();
   });
@@ -42,10 +42,10 @@ describe.each(PLATFORMS)("word player on %s", (platform) => {
   ])("resolves with %s and releases its player when %s", async (expectedResult, _title, act) => {
     const app = await createHarness();
     const result = app.wordPlayer.play("hi");
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     act(app);
-    await app.advance(WORD_DURATION_MS);
+    await app.advanceTime(WORD_DURATION_MS);
 
     expect(await result).toBe(expectedResult);
     expect(app.audio.players.size).toBe(0);
@@ -72,11 +72,11 @@ describe.each(PLATFORMS)("word player on %s", (platform) => {
     await app.startPlaying("a-1");
     for (let wordCount = 0; wordCount < 100; wordCount++) {
       void app.wordPlayer.play("hi");
-      await app.advance(wordCount % 2 ? WORD_DURATION_MS : START_MS);
+      await app.advanceTime(wordCount % 2 ? WORD_DURATION_MS : START_MS);
     }
 
     app.audio.pressPlayPause();
-    await app.advance(START_MS);
+    await app.advanceTime(START_MS);
 
     expect(app.audio.players.size).toBe(0);
     expect(app.getAudibleSentenceId()).toBe("a-1");
