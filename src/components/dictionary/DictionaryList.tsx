@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/src/components/ui/EmptyState";
 import { screenStyles } from "@/src/components/ui/Screen";
-import type { BrowseSection, DictionarySection } from "@/src/domain/dictionarySections";
+import type { BrowseSection } from "@/src/domain/dictionarySections";
 import type { WordLookup } from "@/src/domain/wordLookup";
 import { useNewWordIds } from "@/src/hooks/useNewWords";
 import { spacing } from "@/src/theme/metrics";
@@ -15,13 +15,9 @@ import { spacing } from "@/src/theme/metrics";
 import { DictionaryRow } from "./DictionaryRow";
 import { JumpBar } from "./JumpBar";
 import { SectionHeader } from "./SectionHeader";
+import { useDictionaryItems, type DictionaryItem } from "./useDictionaryItems";
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 50, minimumViewTime: 50 };
-/** Every row that is drawn off screen is drawn again on each keystroke. */
-const SEARCH_DRAW_DISTANCE = 70;
-
-/** An item without a lookup is its section's header. */
-type ListItem = { section: DictionarySection; lookup?: WordLookup };
 
 type Props = {
   browseSections: BrowseSection[];
@@ -34,14 +30,11 @@ type Props = {
 export function DictionaryList({ browseSections, searchResults, onOpen }: Props) {
   const { t } = useTranslation();
   const newWordIds = useNewWordIds();
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<FlashListRef<DictionaryItem>>(null);
   const [visibleSection, setVisibleSection] = useState<BrowseSection>();
   useScrollToTop(listRef);
 
-  const browseItems = browseSections.flatMap(listItems);
-  const items = searchResults
-    ? listItems({ kind: "results", lookups: searchResults })
-    : browseItems;
+  const { items, isUpdating } = useDictionaryItems(browseSections, searchResults);
   const getLabel = (section: BrowseSection) =>
     section.kind === "letter" ? section.letter : t("common.unit", { number: section.unitNumber });
   const currentSection =
@@ -53,7 +46,7 @@ export function DictionaryList({ browseSections, searchResults, onOpen }: Props)
 
   function jumpTo(label: string) {
     const targetSection = browseSections.find((section) => getLabel(section) === label);
-    const index = browseItems.findIndex(({ section }) => section === targetSection);
+    const index = items.findIndex(({ section }) => section === targetSection);
     setVisibleSection(targetSection);
     void listRef.current?.scrollToIndex({ index, animated: false });
   }
@@ -69,9 +62,9 @@ export function DictionaryList({ browseSections, searchResults, onOpen }: Props)
       </View>
       <FlashList
         ref={listRef}
+        aria-busy={isUpdating}
         data={items}
         getItemType={({ lookup }) => (lookup ? "word" : "header")}
-        drawDistance={searchResults ? SEARCH_DRAW_DISTANCE : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) => {
@@ -105,11 +98,6 @@ export function DictionaryList({ browseSections, searchResults, onOpen }: Props)
       />
     </>
   );
-}
-
-function listItems(section: DictionarySection): ListItem[] {
-  if (section.lookups.length === 0) return [];
-  return [{ section }, ...section.lookups.map((lookup) => ({ section, lookup }))];
 }
 
 const styles = StyleSheet.create({
