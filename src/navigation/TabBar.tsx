@@ -13,7 +13,8 @@ import { Icon } from "@/src/components/ui/Icon";
 import { Text } from "@/src/components/ui/Text";
 import { Touchable } from "@/src/components/ui/Touchable";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
-import { MAX_COLUMN_WIDTH, radii, spacing } from "@/src/theme/metrics";
+import { MAX_COLUMN_WIDTH, MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 import { useTheme } from "@/src/theme/useTheme";
 
 import type { TabParamList } from "./routes";
@@ -30,6 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const { isLandscapePhone } = useLayout();
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -42,14 +44,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               key={route.key}
               role="tab"
               aria-selected={isSelected}
-              style={styles.tab}
+              style={[styles.tab, isLandscapePhone && styles.landscapeTab]}
               onPress={() => {
                 // A screen that calls useScrollToTop listens for this event.
                 navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
                 navigation.navigate(name);
               }}
             >
-              <Highlight style={[styles.pill, isSelected && styles.selectedPill]}>
+              <Highlight
+                style={[
+                  styles.pill,
+                  isLandscapePhone && styles.landscapePill,
+                  isSelected && styles.selectedPill,
+                ]}
+              >
                 <Icon
                   icon={TAB_ICONS[name]}
                   color={isSelected ? colors.onBrand : colors.secondaryText}
@@ -80,6 +88,12 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
     gap: spacing.xxs,
   },
+  landscapeTab: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: "row",
+    justifyContent: "center",
+    gap: spacing.xs,
+  },
   pill: {
     width: 54,
     height: 30,
@@ -87,5 +101,6 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
   },
+  landscapePill: { width: 38 },
   selectedPill: { backgroundColor: colors.brand },
 }));

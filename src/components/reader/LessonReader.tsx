@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ClozeButton } from "@/src/components/cloze/ClozeButton";
@@ -6,11 +6,10 @@ import { ClozeExercise } from "@/src/components/cloze/ClozeExercise";
 import { PlayerPanel } from "@/src/components/player/PlayerPanel";
 import { InlineWordPopup } from "@/src/components/word-popup/WordPopup";
 import type { Lesson } from "@/src/domain/content";
-import type { WordLookup } from "@/src/domain/wordLookup";
 import { useLessonPlayer } from "@/src/hooks/usePlayer";
+import { useReaderLookup } from "@/src/hooks/useReaderLookup";
 import { useReaderSession } from "@/src/hooks/useReaderSession";
 import { useRecitation } from "@/src/hooks/useRecitation";
-import { useSetting, useUpdateSettings } from "@/src/hooks/useSettings";
 import { MAX_COLUMN_WIDTH } from "@/src/theme/metrics";
 import { useLayout } from "@/src/theme/useLayout";
 
@@ -29,24 +28,15 @@ type Props = {
 };
 
 export function LessonReader({ lesson, targetSentenceId }: Props) {
-  const { isWide } = useLayout();
+  const { isLandscapePhone, isWide } = useLayout();
   const lessonPlayer = useLessonPlayer();
   const { playLesson } = useReaderSession(lesson, targetSentenceId);
   const recitation = useRecitation();
-  const [lookup, setLookup] = useState<WordLookup | null>(null);
-  const [heldLookup, setHeldLookup] = useState<WordLookup | null>(null);
-  // The popup renders in the background while its word is held, and so opens without a delay.
-  const preparedLookup = useDeferredValue(heldLookup);
-  const popupLookup = isWide ? null : (lookup ?? preparedLookup);
-  const isPopupOpen = !isWide && lookup !== null;
+  const { lookup, setLookup, heldLookup, setHeldLookup, closeLookup } = useReaderLookup();
   const [isClozeOpen, setIsClozeOpen] = useState(false);
-  const isHintDismissed = useSetting("isLookupHintDismissed");
-  const updateSettings = useUpdateSettings();
-
-  function closeLookup() {
-    setLookup(null);
-    if (!isHintDismissed) updateSettings({ isLookupHintDismissed: true });
-  }
+  // The popup renders while its word is held, so that the long-press only has to reveal it.
+  const popupLookup = isWide ? null : (lookup ?? heldLookup);
+  const isPopupOpen = !isWide && lookup !== null;
 
   function startShadowing() {
     recitation.setConcealment(null);
@@ -71,26 +61,30 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
   if (isClozeOpen) {
     return (
       <View style={styles.clozeColumn}>
-        <ReaderHeader lesson={lesson} isEnglishHidden />
+        {!isLandscapePhone && <ReaderHeader lesson={lesson} isEnglishHidden />}
         <ClozeExercise lesson={lesson} onExit={() => setIsClozeOpen(false)} />
       </View>
     );
   }
 
+  const toolbar = (
+    <ReaderToolbar recitation={recitation}>
+      <ClozeButton unitNumber={lesson.unit} onPress={startCloze} />
+    </ReaderToolbar>
+  );
+
   return (
     <>
       <View style={styles.columns}>
         <View collapsable={false} aria-hidden={isPopupOpen} style={styles.textColumn}>
-          <ReaderHeader lesson={lesson}>
+          <ReaderHeader lesson={lesson} toolbar={isLandscapePhone && toolbar}>
             <PracticeMenu
               lesson={lesson}
               onStartShadowing={startShadowing}
               onStartRecitation={startRecitation}
             />
           </ReaderHeader>
-          <ReaderToolbar recitation={recitation}>
-            <ClozeButton unitNumber={lesson.unit} onPress={startCloze} />
-          </ReaderToolbar>
+          {!isLandscapePhone && toolbar}
           <SentenceList
             lesson={lesson}
             targetSentenceId={targetSentenceId}

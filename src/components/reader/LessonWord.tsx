@@ -64,7 +64,7 @@ const useStyles = createThemedStyles((colors) => ({
     top: 0,
     bottom: 0,
     left: -3,
-    right: -3,
+    right: -1,
     borderRadius: radii.sm,
     overflow: "hidden",
   },

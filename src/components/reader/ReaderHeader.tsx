@@ -11,10 +11,12 @@ type Props = {
   lesson: Lesson;
   /** For the cloze: the English title, also in the star's label, would give a blank away. */
   isEnglishHidden?: boolean;
+  /** Shares the row on a phone in landscape. */
+  toolbar?: ReactNode;
   children?: ReactNode;
 };
 
-export function ReaderHeader({ lesson, isEnglishHidden, children }: Props) {
+export function ReaderHeader({ lesson, isEnglishHidden, toolbar, children }: Props) {
   const { t } = useTranslation();
   const storedReadingMode = useSetting("readingMode");
   const readingMode = isEnglishHidden ? "zh" : storedReadingMode;
@@ -26,6 +28,7 @@ export function ReaderHeader({ lesson, isEnglishHidden, children }: Props) {
       title={readingMode === "zh" ? lesson.titleZh : lesson.title}
       subtitle={readingMode === "both" ? `${unitName} · ${lesson.titleZh}` : unitName}
     >
+      {toolbar}
       {!isEnglishHidden && <FavouriteButton lesson={lesson} />}
       {children}
     </NavigationHeader>

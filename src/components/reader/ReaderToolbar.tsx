@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.md,
   },
   actions: { flexDirection: "row" },

@@ -7,6 +7,7 @@ import type { Word } from "@/src/domain/content";
 import { canSpellWord } from "@/src/domain/practice/spelling";
 import { useLessonPlayer } from "@/src/hooks/usePlayer";
 import { MIN_TOUCH_TARGET, spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 
 import { NewWordToggle } from "./NewWordToggle";
 
@@ -15,6 +16,8 @@ type Props = { word: Word; onClose: () => void };
 export function WordActions({ word, onClose }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isLandscapePhone } = useLayout();
+  const halfStyle = isLandscapePhone && styles.half;
   const lessonPlayer = useLessonPlayer();
 
   function startPractice(routeName: "WordTest" | "Spelling") {
@@ -25,9 +28,11 @@ export function WordActions({ word, onClose }: Props) {
   }
 
   return (
-    <View style={styles.actions}>
-      <NewWordToggle wordId={word.id} />
-      <View style={styles.practiceButtons}>
+    <View style={[styles.actions, isLandscapePhone && styles.landscapeActions]}>
+      <View style={halfStyle}>
+        <NewWordToggle wordId={word.id} />
+      </View>
+      <View style={[styles.practiceButtons, halfStyle]}>
         <Button
           variant="outline"
           label={t("wordPopup.test")}
@@ -49,6 +54,8 @@ export function WordActions({ word, onClose }: Props) {
 
 const styles = StyleSheet.create({
   actions: { gap: spacing.sm },
+  landscapeActions: { flexDirection: "row" },
+  half: { flex: 1 },
   practiceButtons: { flexDirection: "row", gap: spacing.sm },
   practiceButton: { flex: 1, minHeight: MIN_TOUCH_TARGET, paddingHorizontal: spacing.sm },
 });
