@@ -2,7 +2,7 @@ import { useEffect } from "react";
 
 import { useServices } from "./useServices";
 
-/** Long enough for Home to read and show the stored progress. */
+/** Long enough for Home to finish drawing. */
 const START_DELAY_MS = 400;
 /** Leaves a frame for touches and rendering between two indexes. */
 const STEP_DELAY_MS = 20;

@@ -9,9 +9,10 @@ import {
   type StudyDay,
   type StudyTarget,
 } from "@/src/domain/studyTime";
+import type { AppServices } from "@/src/services/createAppServices";
 
 import { useServices } from "./useServices";
-import { useStoredQuery } from "./useStoredQuery";
+import { useStoredQuery, type StoredQuery } from "./useStoredQuery";
 import { useTodayStart } from "./useTodayStart";
 
 /** Counts study time while the calling screen is focused. `wordId` is the word being practised. */
@@ -30,14 +31,19 @@ export function useRecordInteraction(): () => void {
 
 /** Today and the six days before it, oldest first. */
 export function useRecentStudyDays(): StudyDay[] | undefined {
-  const { studyRepository } = useServices();
-  const todayStart = useTodayStart();
-  return useStoredQuery({
+  return useStoredQuery(getRecentDaysQuery(useServices(), useTodayStart()));
+}
+
+export function getRecentDaysQuery(
+  { studyRepository }: AppServices,
+  todayStart: number,
+): StoredQuery<StudyDay[]> {
+  return {
     queryKey: ["recentStudyDays", todayStart],
     tableNames: ["studySessions"],
     queryFn: async () =>
       sumRecentDays(await studyRepository.listSessions(getRecentDaysRange(todayStart)), todayStart),
-  });
+  };
 }
 
 export function useTodayStudySeconds(): number | undefined {

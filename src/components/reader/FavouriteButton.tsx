@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/src/components/ui/IconButton";
 import type { Lesson } from "@/src/domain/content";
-import { useFavouriteLessonIds, useToggleFavourite } from "@/src/hooks/useFavourites";
+import { useIsFavourite, useToggleFavourite } from "@/src/hooks/useFavourites";
 import { useTheme } from "@/src/theme/useTheme";
 
 type Props = { lesson: Lesson };
@@ -12,7 +12,7 @@ type Props = { lesson: Lesson };
 export function FavouriteButton({ lesson }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isFavourite = useFavouriteLessonIds()?.includes(lesson.id) ?? false;
+  const isFavourite = useIsFavourite(lesson.id);
   const toggleFavourite = useToggleFavourite();
 
   return (

@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useEffect, useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { prefetchHomeQueries } from "@/src/components/home/prefetchHomeQueries";
 import { ServicesContext } from "@/src/hooks/useServices";
 import type { AppServices } from "@/src/services/createAppServices";
 
@@ -21,7 +22,12 @@ export function ServicesProvider({ loadServices, children }: Props) {
   const [attemptNumber, setAttemptNumber] = useState(1);
 
   useEffect(() => {
-    loadServices().then(setServices, (error: unknown) => {
+    async function startApp() {
+      const loadedServices = await loadServices();
+      await prefetchHomeQueries(loadedServices);
+      setServices(loadedServices);
+    }
+    startApp().catch((error: unknown) => {
       console.warn(`Opening the stored data failed on attempt ${attemptNumber}`, error);
       setHasFailed(true);
     });

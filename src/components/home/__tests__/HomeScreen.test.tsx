@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { delay } from "es-toolkit/promise/delay";
 
 import { createTestServices } from "@/src/testFixtures/createTestServices";
 import { renderApp } from "@/src/testFixtures/renderApp";
@@ -18,6 +19,17 @@ test("continues at the last sentence", async () => {
       status: "playing",
     }),
   );
+});
+
+test("shows the stored progress in its first render", async () => {
+  const services = await createTestServices();
+  await services.progressRepository.recordPosition("library-saturday", "library-saturday-03");
+  const { listProgress } = services.progressRepository;
+  services.progressRepository.listProgress = () => delay(200).then(listProgress);
+
+  await renderApp(services);
+
+  expect(screen.getByRole("button", { name: "Continue" })).toBeOnTheScreen();
 });
 
 test("updates a lesson's percentage when a sentence has been played", async () => {
