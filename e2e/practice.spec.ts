@@ -78,7 +78,9 @@ test("acceptance 10: a submitted cloze saves its score and completes the lesson"
   page,
 }) => {
   await openCloze(page);
-  const blankCount = await getButton(page, /^Blank \d+,/).count();
+  // The later sentences render in the background, so the blanks cannot be counted yet.
+  const progressLabel = await page.getByLabel(/blanks filled$/).getAttribute("aria-label");
+  const blankCount = Number(progressLabel?.match(/of (\d+)/)?.[1]);
 
   for (let number = 1; number <= blankCount; number += 1) {
     await expect(getButton(page, new RegExp(`^Blank ${number},`))).toBeInViewport();
