@@ -4,6 +4,7 @@ import { I18nextProvider } from "react-i18next";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
+import { KeepAwakeDuringLesson } from "./components/player/KeepAwakeDuringLesson";
 import { CrashBoundary } from "./components/startup/CrashBoundary";
 import { ServicesProvider } from "./components/startup/ServicesProvider";
 import { InteractionObserver } from "./components/study-time/InteractionObserver";
@@ -28,6 +29,7 @@ export function App({ i18n, loadServices }: Props) {
                 <InteractionObserver>
                   <AppNavigation />
                 </InteractionObserver>
+                <KeepAwakeDuringLesson />
               </CrashBoundary>
             </ServicesProvider>
           </ThemeProvider>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useId, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 
@@ -11,8 +11,8 @@ import {
   startItem,
 } from "@/src/domain/dictation/dictationState";
 
+import { useKeepAwake } from "./useKeepAwake";
 import { useWordPlayer } from "./usePlayer";
-import { useServices } from "./useServices";
 import { useShowToast } from "./useShowToast";
 
 const COUNTDOWN_INTERVAL_MS = 1000;
@@ -71,15 +71,4 @@ export function useDictationPlayback(items: DictationItem[], isSuspended: boolea
     playPrevious: () => playItem(Math.max(0, state.itemIndex - 1)),
     playNext: () => playItem(state.itemIndex + 1),
   };
-}
-
-function useKeepAwake(isActive: boolean): void {
-  const { activateKeepAwake, deactivateKeepAwake } = useServices().device;
-  const tag = useId();
-  useEffect(() => {
-    if (!isActive) return;
-    const reportError = (error: unknown) => console.warn(`Keep-awake tag "${tag}" failed`, error);
-    activateKeepAwake(tag).catch(reportError);
-    return () => void deactivateKeepAwake(tag).catch(reportError);
-  }, [isActive, tag, activateKeepAwake, deactivateKeepAwake]);
 }

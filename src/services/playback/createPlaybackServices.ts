@@ -17,7 +17,7 @@ import { createProgressRecorder } from "./progressRecorder";
 import { bindSettings } from "./settingsBinding";
 import { createSleepTimerControl } from "./sleepTimerControl";
 import { createStatusFeed } from "./statusFeed";
-import { bindKeepAwake, bindLockScreen, configureAudioMode } from "./systemIntegration";
+import { bindLockScreen, configureAudioMode } from "./systemIntegration";
 import { createTransport } from "./transport";
 import { createWordPlayer } from "./wordPlayer";
 
@@ -69,7 +69,6 @@ export function createPlaybackServices(dependencies: Dependencies) {
   configureAudioMode(device);
   bindSettings({ ...parts, transport });
   bindLockScreen(book, playerStore, playlist);
-  bindKeepAwake(playerStore, device);
 
   return {
     playerStore,

@@ -4,8 +4,6 @@ import type { PlayerStore } from "@/src/stores/playerStore";
 import type { ClipPlaylist } from "./clipPlaylist";
 import type { PlaybackApis } from "./playbackApis";
 
-const KEEP_AWAKE_TAG = "lessonPlayback";
-
 /** iOS resets each field that is omitted. */
 export function configureAudioMode({ setAudioMode }: PlaybackApis): void {
   setAudioMode({
@@ -25,17 +23,5 @@ export function bindLockScreen(book: Book, playerStore: PlayerStore, playlist: C
     if (lessonId === null) return playlist.setLockScreenMetadata(null);
     const { title, titleZh } = book.getLesson(lessonId);
     playlist.setLockScreenMetadata({ title, artist: titleZh, albumTitle: book.info.titleEn });
-  });
-}
-
-/** The request has no effect while the app is in the background. */
-export function bindKeepAwake(playerStore: PlayerStore, device: PlaybackApis): void {
-  playerStore.subscribe(({ status }, previousState) => {
-    const isPlaying = status === "playing";
-    if (isPlaying === (previousState.status === "playing")) return;
-    const setKeepAwake = isPlaying ? device.activateKeepAwake : device.deactivateKeepAwake;
-    setKeepAwake(KEEP_AWAKE_TAG).catch((error) =>
-      console.warn(`Setting keep-awake to ${isPlaying} failed`, error),
-    );
   });
 }
