@@ -15,13 +15,13 @@ export type ClipPosition = { clip: Clip; positionMs: number };
 
 export type PlaylistUpdate = ClipPosition & {
   isPlaying: boolean;
-  /** How far playback had got, when it has just left a clip or restarted it. */
+  /** The position that playback had reached, when it has just left or restarted a clip. */
   exit: ClipPosition | null;
   /** Headphone Next or Previous moved a paused playlist. */
   isSkipWhilePaused: boolean;
 };
 
-/** Told only what the playlist did by itself or at the system's request. */
+/** Notified only of changes that the playlist or the system initiated. */
 export type PlaylistListener = {
   onUpdate: (update: PlaylistUpdate) => void;
   /** The last clip has ended. */

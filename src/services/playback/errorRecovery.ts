@@ -13,7 +13,7 @@ type Dependencies = {
 
 export type ErrorRecovery = ReturnType<typeof createErrorRecovery>;
 
-/** Cuts a lesson's clips again when one cannot be played, and gives up if that one fails twice. */
+/** Cuts a lesson's clips again when one cannot be played, and stops if that clip fails twice. */
 export function createErrorRecovery({
   transport,
   clipCache,

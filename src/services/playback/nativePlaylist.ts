@@ -18,7 +18,7 @@ type Dependencies = {
 
 /**
  * Owns the one long-lived expo-audio playlist. Its statuses never predate the last command, and its
- * loop mode, rate and lock-screen registration survive `discard`.
+ * loop mode, rate and lock-screen registration are restored after `discard`.
  */
 export function createNativePlaylist(dependencies: Dependencies) {
   const { getMonotonicTime, onStatus, onError } = dependencies;

@@ -184,7 +184,7 @@ export function createTransport(dependencies: Dependencies) {
     if (sentence) void openSentence(sentence, { shouldPlay });
   }
 
-  /** Abandons a pending request too, which would otherwise fill the playlist again. */
+  /** Also cancels a pending request, which would otherwise fill the playlist again. */
   function clearPlaylist(): void {
     requestId += 1;
     playlist.replaceClips([]);
