@@ -20,7 +20,7 @@ import { useSetting } from "@/src/hooks/useSettings";
 import { radii, spacing } from "@/src/theme/metrics";
 import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useLayout } from "@/src/theme/useLayout";
-import { useTheme, useUnitColors } from "@/src/theme/useTheme";
+import { useUnitColors } from "@/src/theme/useTheme";
 
 const MIN_CARD_HEIGHT = 176;
 
@@ -40,7 +40,6 @@ type ResumeCardProps = ResumePoint & { progressByLessonId: ProgressByLessonId };
 
 function ResumeCard({ lesson, sentenceIndex, progressByLessonId }: ResumeCardProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const unitColors = useUnitColors(lesson.unit);
   const { isCompact, isLandscapePhone, isTablet } = useLayout();
   const openLesson = useOpenLesson();
@@ -97,7 +96,7 @@ function ResumeCard({ lesson, sentenceIndex, progressByLessonId }: ResumeCardPro
         <ProgressBar
           percent={getLessonPercent(lesson, progress)}
           color={unitColors.main}
-          trackColor={colors.card}
+          trackColor={unitColors.paper}
           height={8}
           style={styles.progress}
         />

@@ -50,8 +50,12 @@ function MasteryChangeLabel({ before, after }: MasteryChange) {
         {t("practice.mastery")}
       </Text>
       <View style={styles.change}>
-        <Text variant="caption" isSecondary>{`${before}%`}</Text>
-        <Icon icon={MoveRight} size={14} color={colors.secondaryText} />
+        {before !== after && (
+          <>
+            <Text variant="caption" isSecondary>{`${before}%`}</Text>
+            <Icon icon={MoveRight} size={14} color={colors.secondaryText} />
+          </>
+        )}
         <Text variant="heading" color={after > before ? colors.correct : undefined}>
           {`${after}%`}
         </Text>

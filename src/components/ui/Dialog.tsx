@@ -68,6 +68,11 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
-  landscapeDialog: { maxWidth: 600, paddingVertical: spacing.md, gap: spacing.xs },
+  landscapeDialog: {
+    maxWidth: 600,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+    gap: spacing.xs,
+  },
   content: { marginTop: spacing.sm, gap: spacing.sm },
 }));

@@ -7,11 +7,13 @@ import { Button } from "@/src/components/ui/Button";
 import { Text } from "@/src/components/ui/Text";
 import { usePurchaseFlow, type PurchaseFlow } from "@/src/hooks/usePurchaseFlow";
 import { spacing } from "@/src/theme/metrics";
+import { useLayout } from "@/src/theme/useLayout";
 
 import { PurchaseError } from "./PurchaseError";
 
 export function PurchasePanel() {
   const { t } = useTranslation();
+  const { isTablet } = useLayout();
   const flow = usePurchaseFlow();
   const { price, pendingAction, errorReason } = flow;
   const statusKey = getStatusKey(flow);
@@ -24,7 +26,7 @@ export function PurchasePanel() {
     );
   }
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isTablet && styles.tabletPanel]}>
       {errorReason ? (
         <PurchaseError reason={errorReason} />
       ) : (
@@ -63,5 +65,7 @@ function getStatusKey({ pendingAction, isCancelled, isLoadingPrice, price }: Pur
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm, paddingTop: spacing.sm },
+  // The minimum height has room for an error, so that the buttons do not move when one appears.
+  tabletPanel: { minHeight: 200, justifyContent: "flex-end" },
   status: { minHeight: 19, textAlign: "center" },
 });

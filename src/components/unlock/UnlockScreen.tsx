@@ -80,7 +80,6 @@ export function UnlockScreen() {
           style={[
             screenStyles.column,
             styles.column,
-            isTablet && styles.tabletPurchase,
             isLandscapePhone ? styles.landscapeHalf : isCompact && styles.compactPurchase,
           ]}
         >
@@ -100,8 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   landscapeBody: { flexDirection: "row" },
   landscapeHalf: { flex: 1, width: "auto" },
   tabletOffer: { flexGrow: 0 },
-  // The minimum height has room for an error, so that the buttons do not move when one appears.
-  tabletPurchase: { minHeight: 200, justifyContent: "flex-end" },
   // The offer scrolls under this edge.
   compactPurchase: { borderTopWidth: 1, borderTopColor: colors.outline },
 }));

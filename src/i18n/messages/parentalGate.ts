@@ -22,7 +22,7 @@ export const en = {
 
 export const zh: Translation<typeof en> = {
   title: "请家长来操作",
-  instruction: "请家长从右往左输入下面的数字。",
+  instruction: "请从右往左输入这些数字。",
   wrongAnswer: "不对哦，已经换了一组数字。",
   entry: "已输入：{{digits}}",
   emptyEntry: "还没有输入",

@@ -51,7 +51,7 @@ export const zh: Translation<typeof en> = {
   downloading: "正在下载音频… {{percent}}%",
   downloadLabel: "音频下载",
   offline: "连一次网，就能下载这一课的音频。",
-  downloadFailed: "音频没下载好，再试一次吧。",
+  downloadFailed: "音频没下载好，请重试。",
   lessonEnd: "课文到这里就结束啦",
   lessonComplete: "这一课学完了，真棒！",
   nextLesson: "下一课：{{title}}",
