@@ -1,12 +1,9 @@
-import { useEffect, useState } from "react";
-
 import type { BrowseSection, DictionarySection } from "@/src/domain/dictionarySections";
 import type { WordLookup } from "@/src/domain/wordLookup";
+import { useDelayedValue } from "@/src/hooks/useDelayedValue";
 
 /** The result count and the five rows that a phone shows above its keyboard. */
 const IMMEDIATE_ITEM_COUNT = 6;
-/** Lets the frame with the immediate items be drawn first. */
-const REMAINING_ITEMS_DELAY_MS = 20;
 
 /** An item without a lookup is its section's header. */
 export type DictionaryItem = { section: DictionarySection; lookup?: WordLookup };
@@ -19,13 +16,7 @@ export function useDictionaryItems(
   browseSections: BrowseSection[],
   searchResults: WordLookup[] | null,
 ) {
-  // FlashList changes its layout during a render, which `useDeferredValue` could then discard.
-  const [delayedResults, setDelayedResults] = useState(searchResults);
-  useEffect(() => {
-    const timeout = setTimeout(() => setDelayedResults(searchResults), REMAINING_ITEMS_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, [searchResults]);
-
+  const delayedResults = useDelayedValue(searchResults, null);
   const browseItems = browseSections.flatMap(listItems);
   const items = searchResults ? listResultItems(searchResults) : browseItems;
   const delayedItems = delayedResults ? listResultItems(delayedResults) : browseItems;

@@ -13,6 +13,7 @@ import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import type { Lesson } from "@/src/domain/content";
 import type { NewWord } from "@/src/domain/records";
 import { useBook } from "@/src/hooks/useBook";
+import { useDelayedValue } from "@/src/hooks/useDelayedValue";
 import { useNewWords } from "@/src/hooks/useNewWords";
 import { useProgressData } from "@/src/hooks/useProgressData";
 import { spacing } from "@/src/theme/metrics";
@@ -37,7 +38,9 @@ export function ProgressScreen() {
 
   const isReady = data !== undefined;
   const selectedItems = listName === "lessons" ? lessons : sortBy(newWords ?? [], ["mastery"]);
-  const items: Item[] = isReady ? selectedItems : [];
+  // The overview fills a phone's screen, so its first frame does not wait for the rows.
+  const areRowsReady = useDelayedValue(isReady, false);
+  const items: Item[] = areRowsReady ? selectedItems : [];
 
   const header = (
     <View style={screenStyles.column}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { CharacterAvatar } from "@/src/components/art/CharacterAvatar";
 import { Oriole } from "@/src/components/art/Oriole";
+import { DeferredContent } from "@/src/components/ui/DeferredContent";
 import { Highlight } from "@/src/components/ui/Highlight";
 import { Text } from "@/src/components/ui/Text";
 import type { Sentence } from "@/src/domain/content";
@@ -60,14 +61,17 @@ function Speaker({ sentence }: Pick<Props, "sentence">) {
   const phoneSize = isCompact ? 28 : 34;
   const size = isTablet ? 42 : phoneSize;
 
-  if (sentence.speakerId) {
-    return <CharacterAvatar face={book.getCharacter(sentence.speakerId).face} size={size} />;
-  }
   return (
-    <View style={[styles.narrator, { width: size, height: size }]}>
-      <ThemeContext value={lightTheme}>
-        <Oriole size={size * 0.76} />
-      </ThemeContext>
+    <View style={[styles.speaker, { width: size, height: size }]}>
+      <DeferredContent>
+        {sentence.speakerId ? (
+          <CharacterAvatar face={book.getCharacter(sentence.speakerId).face} size={size} />
+        ) : (
+          <ThemeContext value={lightTheme}>
+            <Oriole size={size * 0.76} />
+          </ThemeContext>
+        )}
+      </DeferredContent>
     </View>
   );
 }
@@ -75,7 +79,7 @@ function Speaker({ sentence }: Pick<Props, "sentence">) {
 const styles = StyleSheet.create({
   frame: { flexDirection: "row", gap: spacing.md, padding: spacing.md, borderRadius: radii.card },
   compactFrame: { gap: spacing.sm, padding: spacing.sm, borderRadius: radii.md },
-  narrator: {
+  speaker: {
     borderRadius: radii.pill,
     alignItems: "center",
     justifyContent: "center",

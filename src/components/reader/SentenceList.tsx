@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Chip } from "@/src/components/ui/Chip";
+import { DeferredContent } from "@/src/components/ui/DeferredContent";
 import type { Lesson, Sentence, WordToken } from "@/src/domain/content";
 import { useAutoScroll } from "@/src/hooks/useAutoScroll";
 import { usePlayerState } from "@/src/hooks/usePlayer";
@@ -65,7 +66,11 @@ export function SentenceList({
         overrideProps={FIRST_RENDER_OPTIONS}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<ReaderHint isReciting={concealment !== null} />}
-        ListFooterComponent={<LessonEnd lesson={lesson} />}
+        ListFooterComponent={
+          <DeferredContent>
+            <LessonEnd lesson={lesson} />
+          </DeferredContent>
+        }
         renderItem={({ item: sentence }) => (
           <SentenceRow
             sentence={sentence}

@@ -10,6 +10,7 @@ async function replaceResults(nextResults) {
   const { result, rerender } = await renderHook((results) => useDictionaryItems([], results), {
     initialProps: buildResults("old", 20),
   });
+  await act(() => jest.runOnlyPendingTimers());
   await rerender(nextResults);
   return () => result.current.items.flatMap(({ lookup }) => lookup ?? []);
 }
