@@ -16,7 +16,9 @@ const VARIANTS = [
 
 /** Includes the rules that require a name on each control. */
 async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // By default each scan evaluates axe's source twice. A page keeps it until the next navigation.
+  const isAxeLoaded = await page.evaluate(() => "axe" in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isAxeLoaded ? ";" : undefined })
     .options({ resultTypes: ["violations"] })
     .setLegacyMode()
     .analyze();
