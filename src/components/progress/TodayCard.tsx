@@ -14,6 +14,7 @@ import type { AttemptKind } from "@/src/domain/records";
 import { useStudyTimeLabel } from "@/src/hooks/useStudyTime";
 import { createThemedStyles } from "@/src/theme/createThemedStyles";
 import { radii, spacing } from "@/src/theme/metrics";
+import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useTheme } from "@/src/theme/useTheme";
 
 import { CardHeader } from "./CardHeader";
@@ -63,7 +64,12 @@ function Counter({ label, value }: { label: string; value: number }) {
   return (
     <View accessible role="group" aria-label={`${label} ${value}`} style={styles.counter}>
       <Text variant="title">{value}</Text>
-      <Text variant="caption" isSecondary style={styles.counterLabel}>
+      <Text
+        variant="caption"
+        isSecondary
+        maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALE}
+        style={styles.counterLabel}
+      >
         {label}
       </Text>
     </View>
