@@ -2,12 +2,10 @@ const MAX_CLICK_DISTANCE = 12;
 
 /** A browser sends a click at the end of two gestures that are not presses on a phone. */
 export function preventClickThrough(): void {
-  // A long-press ends with a click on whatever is then under the finger: the popup that it opened.
+  // After a long-press on a sentence, the click would land on the popup that it opened.
   document.addEventListener("touchend", (event) => {
-    const touch = event.changedTouches[0];
-    const modal =
-      touch && document.elementFromPoint(touch.clientX, touch.clientY)?.closest("[aria-modal]");
-    if (modal && !event.composedPath().includes(modal)) event.preventDefault();
+    const isOnSentence = event.target instanceof Element && event.target.closest("[aria-current]");
+    if (isOnSentence && event.cancelable) event.preventDefault();
   });
 
   // A mouse drag ends with a click on the row or sheet that moved with the pointer.

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 /** One uninterrupted run of an audio element. Times are from `performance.now()`. */
-export type AudioRun = {
+type AudioRun = {
   durationMs: number;
   preservesPitch: boolean;
   startTime: number;

@@ -4,21 +4,25 @@ import type { WordLookup } from "@/src/domain/wordLookup";
 
 import { useSetting, useUpdateSettings } from "./useSettings";
 
-/** The word that is open in the Reader, and the one that a finger is holding. */
+/**
+ * `lookup` is the open word, or else the one that a finger is holding. Its entry renders invisibly
+ * during the hold, so that the long-press only has to reveal it.
+ */
 export function useReaderLookup() {
-  const [lookup, setLookup] = useState<WordLookup | null>(null);
+  const [openLookup, setOpenLookup] = useState<WordLookup | null>(null);
   const [heldLookup, setHeldLookup] = useState<WordLookup | null>(null);
+  // A finger that lifts early must not wait for that render.
+  const deferredHeldLookup = useDeferredValue(heldLookup);
   const isHintDismissed = useSetting("isLookupHintDismissed");
   const updateSettings = useUpdateSettings();
 
   return {
-    lookup,
-    setLookup,
-    /** Deferred, so that a finger that lifts early does not wait for the held word's popup. */
-    heldLookup: useDeferredValue(heldLookup),
+    lookup: openLookup ?? deferredHeldLookup,
+    isLookupOpen: openLookup !== null,
+    setLookup: setOpenLookup,
     setHeldLookup,
     closeLookup() {
-      setLookup(null);
+      setOpenLookup(null);
       if (!isHintDismissed) updateSettings({ isLookupHintDismissed: true });
     },
   };

@@ -32,11 +32,8 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
   const lessonPlayer = useLessonPlayer();
   const { playLesson } = useReaderSession(lesson, targetSentenceId);
   const recitation = useRecitation();
-  const { lookup, setLookup, heldLookup, setHeldLookup, closeLookup } = useReaderLookup();
+  const { lookup, isLookupOpen, setLookup, setHeldLookup, closeLookup } = useReaderLookup();
   const [isClozeOpen, setIsClozeOpen] = useState(false);
-  // The popup renders while its word is held, so that the long-press only has to reveal it.
-  const popupLookup = isWide ? null : (lookup ?? heldLookup);
-  const isPopupOpen = !isWide && lookup !== null;
 
   function startShadowing() {
     recitation.setConcealment(null);
@@ -76,7 +73,7 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
   return (
     <>
       <View style={styles.columns}>
-        <View collapsable={false} aria-hidden={isPopupOpen} style={styles.textColumn}>
+        <View collapsable={false} aria-hidden={isLookupOpen && !isWide} style={styles.textColumn}>
           <ReaderHeader lesson={lesson} toolbar={isLandscapePhone && toolbar}>
             <PracticeMenu
               lesson={lesson}
@@ -99,14 +96,15 @@ export function LessonReader({ lesson, targetSentenceId }: Props) {
           <SidePanel
             lesson={lesson}
             lookup={lookup}
+            isLookupOpen={isLookupOpen}
             areKeyWordsVisible={!recitation.concealment}
             onLookUp={setLookup}
             onCloseLookup={closeLookup}
           />
         )}
       </View>
-      {popupLookup && (
-        <InlineWordPopup lookup={popupLookup} isOpen={isPopupOpen} onClose={closeLookup} />
+      {!isWide && lookup && (
+        <InlineWordPopup lookup={lookup} isOpen={isLookupOpen} onClose={closeLookup} />
       )}
     </>
   );

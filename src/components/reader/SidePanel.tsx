@@ -16,6 +16,7 @@ import { useUnitColors } from "@/src/theme/useTheme";
 type Props = {
   lesson: Lesson;
   lookup: WordLookup | null;
+  isLookupOpen: boolean;
   /** False during an exercise, which the key words would give away. */
   areKeyWordsVisible: boolean;
   onLookUp: (lookup: WordLookup) => void;
@@ -23,18 +24,25 @@ type Props = {
 };
 
 /** The right-hand column of the Reader on a wide tablet. */
-export function SidePanel({ lesson, lookup, areKeyWordsVisible, onLookUp, onCloseLookup }: Props) {
+export function SidePanel({
+  lesson,
+  lookup,
+  isLookupOpen,
+  areKeyWordsVisible,
+  onLookUp,
+  onCloseLookup,
+}: Props) {
   const { t } = useTranslation();
   const unitColors = useUnitColors(lesson.unit);
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.panel, { marginBottom: insets.bottom }]}>
       <View style={[styles.cover, { backgroundColor: unitColors.soft }]}>
-        <UnitCover unitNumber={lesson.unit} colors={unitColors} width={lookup ? 112 : 200} />
+        <UnitCover unitNumber={lesson.unit} colors={unitColors} width={isLookupOpen ? 112 : 200} />
       </View>
-      {lookup && <WordPanel lookup={lookup} onClose={onCloseLookup} />}
-      {!lookup && areKeyWordsVisible && <KeyWords lesson={lesson} onLookUp={onLookUp} />}
-      {!lookup && !areKeyWordsVisible && (
+      {lookup && <WordPanel lookup={lookup} isOpen={isLookupOpen} onClose={onCloseLookup} />}
+      {!isLookupOpen && areKeyWordsVisible && <KeyWords lesson={lesson} onLookUp={onLookUp} />}
+      {!isLookupOpen && !areKeyWordsVisible && (
         <Text variant="caption" isSecondary style={styles.notice}>
           {t("reader.keyWordsHidden")}
         </Text>

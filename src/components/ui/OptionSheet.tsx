@@ -8,7 +8,7 @@ import { OptionRow } from "./OptionRow";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
-export type Option<Value> = {
+type Option<Value> = {
   value: Value;
   label: string;
   description?: string;

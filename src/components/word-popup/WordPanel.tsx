@@ -12,18 +12,28 @@ import { radii, spacing } from "@/src/theme/metrics";
 import { LookupPage } from "./LookupPage";
 import { WordActions } from "./WordActions";
 
-type Props = { lookup: WordLookup; onClose: () => void };
+type Props = {
+  lookup: WordLookup;
+  /** False keeps the card invisible and silent, while its word is still being held. */
+  isOpen: boolean;
+  onClose: () => void;
+};
 
 /** The popup's entry as a card. It takes its content's height, and scrolls if its parent is shorter. */
-export function WordPanel({ lookup, onClose }: Props) {
+export function WordPanel({ lookup, isOpen, onClose }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const history = useLookupHistory(lookup);
   const { word } = history.entry;
-  useLookupAudio(lookup);
+  useLookupAudio(isOpen ? lookup : null);
 
   return (
-    <View role="region" aria-label={word.text} style={styles.card}>
+    <View
+      role="region"
+      aria-label={word.text}
+      aria-hidden={!isOpen}
+      style={[styles.card, !isOpen && styles.invisible]}
+    >
       <IconButton icon={X} label={t("common.close")} onPress={onClose} style={styles.close} />
       <ScrollView key={history.pageKey} style={styles.scroll} contentContainerStyle={styles.page}>
         <LookupPage history={history} onClose={onClose} />
@@ -43,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.card,
   },
+  invisible: { position: "absolute", opacity: 0, pointerEvents: "none" },
   close: { alignSelf: "flex-end", marginRight: spacing.xs },
   scroll: { flexGrow: 0 },
   page: { paddingHorizontal: spacing.xl, paddingBottom: spacing.md },

@@ -1,6 +1,6 @@
 import type { PlayerStore } from "@/src/stores/playerStore";
 
-export type PlaybackStatusEvent = { isPlaying: boolean; lessonId: string | null };
+type PlaybackStatusEvent = { isPlaying: boolean; lessonId: string | null };
 
 type StatusListener = (event: PlaybackStatusEvent) => void;
 

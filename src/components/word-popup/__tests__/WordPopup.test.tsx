@@ -5,7 +5,7 @@ import { createTestServices } from "@/src/testFixtures/createTestServices";
 import { renderWithServices } from "@/src/testFixtures/renderWithServices";
 
 import { WordPanel } from "../WordPanel";
-import { WordPopup } from "../WordPopup";
+import { InlineWordPopup, WordPopup } from "../WordPopup";
 
 let services;
 
@@ -86,7 +86,7 @@ describe("the entry", () => {
   });
 
   test("is replaced in the panel when another word is looked up", async () => {
-    const renderPanel = (wordId) => <WordPanel lookup={{ wordId }} onClose={() => {}} />;
+    const renderPanel = (wordId) => <WordPanel isOpen lookup={{ wordId }} onClose={() => {}} />;
     const { user, rerender } = await renderWithServices(renderPanel("dining hall"), services);
     await user.press(getButton("hall"));
 
@@ -131,7 +131,7 @@ describe("audio", () => {
   });
 
   test("resumes a lesson that was playing at the panel's second lookup", async () => {
-    const renderPanel = (wordId) => <WordPanel lookup={{ wordId }} onClose={() => {}} />;
+    const renderPanel = (wordId) => <WordPanel isOpen lookup={{ wordId }} onClose={() => {}} />;
     const { rerender, unmount } = await renderWithServices(renderPanel("library"), services);
     await act(() => services.lessonPlayer.playSentence("library-saturday-02"));
     await waitFor(() => expect(getPlayerStatus()).toBe("playing"));
@@ -140,6 +140,23 @@ describe("audio", () => {
     await unmount();
 
     expect(getPlayerStatus()).toBe("playing");
+  });
+
+  test.each([
+    ["sheet", InlineWordPopup],
+    ["panel", WordPanel],
+  ])("leaves the lesson playing while the %s is rendered but not open", async (_name, Popup) => {
+    await startLesson();
+
+    await renderWithServices(
+      <Popup isOpen={false} lookup={{ wordId: "library" }} onClose={() => {}} />,
+      services,
+    );
+
+    expect(services.playerStore.getState()).toMatchObject({
+      status: "playing",
+      wordAudioKey: null,
+    });
   });
 
   test("leaves a paused lesson paused on closing", async () => {
