@@ -23,23 +23,27 @@ type Props = SheetProps & { isOpen: boolean };
 export function InlineSheet({ label, isOpen, ...bodyProps }: Props) {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
-  const dialogRef = useRef<ViewInstance>(null);
+  const closeButtonRef = useRef<ViewInstance>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const closeSheet = () => sheetRef.current?.close();
   usePreventRemove(isOpen, closeSheet);
 
+  // As in a Modal, a screen reader starts at the first control, which is mounted after this effect.
   useEffect(() => {
-    if (isOpen && dialogRef.current) {
-      AccessibilityInfo.sendAccessibilityEvent(dialogRef.current, "focus");
-    }
+    if (!isOpen) return;
+    const timeout = setTimeout(() => {
+      if (closeButtonRef.current)
+        AccessibilityInfo.sendAccessibilityEvent(closeButtonRef.current, "focus");
+    }, MOTION_DURATION_MS);
+    return () => clearTimeout(timeout);
   }, [isOpen]);
 
   return (
     <View
-      ref={dialogRef}
       role="dialog"
       aria-label={label}
       aria-modal={isOpen}
+      accessibilityViewIsModal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={closeSheet}
       style={[StyleSheet.absoluteFill, styles.scrim, !isOpen && styles.invisible]}
@@ -51,7 +55,7 @@ export function InlineSheet({ label, isOpen, ...bodyProps }: Props) {
           !isMotionReduced && riseTransition,
         ]}
       >
-        <SheetBody sheetRef={sheetRef} {...bodyProps} />
+        <SheetBody sheetRef={sheetRef} closeButtonRef={closeButtonRef} {...bodyProps} />
       </Animated.View>
     </View>
   );

@@ -11,10 +11,11 @@ import {
   useRef,
   useState,
   type ReactNode,
+  type Ref,
   type RefObject,
 } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View, type ViewInstance } from "react-native";
 import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -38,10 +39,20 @@ export type SheetBodyProps = {
   children: ReactNode;
 };
 
-type Props = SheetBodyProps & { sheetRef: RefObject<BottomSheet | null> };
+type Props = SheetBodyProps & {
+  sheetRef: RefObject<BottomSheet | null>;
+  closeButtonRef?: Ref<ViewInstance>;
+};
 
 /** Fills its parent with a sheet that slides in as it mounts, and closes it on a tap outside. */
-export function SheetBody({ sheetRef, onClose, footer, scrollKey, children }: Props) {
+export function SheetBody({
+  sheetRef,
+  closeButtonRef,
+  onClose,
+  footer,
+  scrollKey,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -66,6 +77,7 @@ export function SheetBody({ sheetRef, onClose, footer, scrollKey, children }: Pr
   return (
     <>
       <Pressable
+        ref={closeButtonRef}
         role="button"
         aria-label={t("common.close")}
         onPress={() => sheetRef.current?.close()}

@@ -16,7 +16,7 @@ export function NewWordToggle({ wordId }: Props) {
   const removeColors = { background: colors.brandSoft, foreground: colors.brandStrong };
   return (
     <>
-      {/* The sheet covers the toast that reports a failed save. */}
+      {/* A modal sheet covers the toast that reports a failed save. */}
       {hasFailed && <ErrorText variant="caption" message={t("common.saveFailed")} />}
       <Button
         label={t(isNewWord ? "wordPopup.remove" : "wordPopup.add")}

@@ -54,10 +54,12 @@ export function WordRow({
   );
   const lines = (
     <>
-      <Text variant="heading" style={styles.word}>
-        {`${word.text}  `}
+      <View style={styles.headline}>
+        <Text variant="heading" style={styles.word}>
+          {word.text}
+        </Text>
         <Phonetic phonetic={word.phonetic} style={styles.phonetic} />
-      </Text>
+      </View>
       {detail ? (
         <View style={styles.subline}>
           {meaningText}
@@ -102,8 +104,14 @@ const useStyles = createThemedStyles((colors) => ({
   target: { flex: 1, paddingLeft: spacing.lg, paddingVertical: spacing.sm + spacing.xxs },
   leadingTarget: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   lines: { flex: 1 },
-  word: { fontSize: 19, lineHeight: 26 },
-  phonetic: { fontSize: 14, lineHeight: 26 },
+  headline: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+  word: { fontSize: 19, lineHeight: 26, flexShrink: 1 },
+  phonetic: { fontSize: 14, lineHeight: 20, flexShrink: 1 },
   subline: {
     flexDirection: "row",
     alignItems: "center",

@@ -61,7 +61,7 @@ describe("the word popup", () => {
     expect(screen.queryByLabelText(sentences[0].zh, { exact: false })).not.toBeOnTheScreen();
   });
 
-  test("closes on the system's Back, and the lesson stays open", async () => {
+  test("closes on a back navigation, and the lesson stays open", async () => {
     await fireEvent.press(screen.getAllByLabelText("Back", { includeHiddenElements: true }).at(-1));
 
     expect(screen.queryByRole("heading", { name: "classroom" })).not.toBeOnTheScreen();
