@@ -12,15 +12,14 @@ import { MIN_TOUCH_TARGET, radii, spacing } from "@/src/theme/metrics";
 import { REDUCED_MAX_FONT_SCALE } from "@/src/theme/typography";
 import { useTheme } from "@/src/theme/useTheme";
 
-type Props = { isReciting: boolean };
+type Props = { isReciting: boolean; isDismissed: boolean };
 
 /** Teaches the gestures: the long-press until it is dismissed or used, and recitation each time. */
-export function ReaderHint({ isReciting }: Props) {
+export function ReaderHint({ isReciting, isDismissed }: Props) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
   const updateSettings = useUpdateSettings();
-  const isDismissed = useSetting("isLookupHintDismissed");
   const isEnglishVisible = useSetting("readingMode") !== "zh";
   if (!isReciting && (isDismissed || !isEnglishVisible)) return null;
 

@@ -41,6 +41,8 @@ export function SentenceList({
   const { book, lessonPlayer, playerStore } = useServices();
   const { concealment, revealedSentenceIds, revealSentence } = recitation;
   const storedReadingMode = useSetting("readingMode");
+  // FlashList measures its header only when it renders, so the list must render on a dismissal.
+  const isHintDismissed = useSetting("isLookupHintDismissed");
   const listRef = useRef<FlashListRef<Sentence>>(null);
   const autoScroll = useAutoScroll(listRef, lesson.sentenceIds);
   const [initialIndex] = useState(() =>
@@ -65,7 +67,9 @@ export function SentenceList({
         maintainVisibleContentPosition={NO_POSITION_CORRECTION}
         overrideProps={FIRST_RENDER_OPTIONS}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<ReaderHint isReciting={concealment !== null} />}
+        ListHeaderComponent={
+          <ReaderHint isReciting={concealment !== null} isDismissed={isHintDismissed} />
+        }
         ListFooterComponent={
           <DeferredContent>
             <LessonEnd lesson={lesson} />
