@@ -138,6 +138,27 @@ test("a new search starts at its first result", async ({ page }) => {
   await expect(page.getByText(/words found$/)).toBeInViewport();
 });
 
+test("scrolling the results reaches the last one", async ({ page }) => {
+  await searchDictionary(page, "s");
+  const resultCount = parseInt(await page.getByText(/words found$/).innerText());
+  await page.mouse.move(195, 400);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    expect(await getButton(page, /^Pronounce/).count()).toBe(resultCount);
+  }).toPass({ intervals: [100] });
+});
+
+test("clearing the search returns to the letter that was open", async ({ page }) => {
+  await page.getByRole("tab", { name: "Dictionary" }).tap();
+  await page.getByRole("radio", { name: "W", exact: true }).tap();
+  await page.getByRole("searchbox").fill("s");
+
+  await getButton(page, "Clear the search").tap();
+
+  await expect(getButton(page, "Pronounce wait")).toBeInViewport();
+});
+
 test.describe("with a new word", () => {
   const getRow = (page: Page) => getButton(page, /^Mastery 0% library/);
 

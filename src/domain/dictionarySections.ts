@@ -12,8 +12,6 @@ export type BrowseSection = { lookups: WordLookup[] } & (
   { kind: "letter"; letter: string } | { kind: "keyWords" | "otherWords"; unitNumber: number }
 );
 
-export type DictionarySection = BrowseSection | { kind: "results"; lookups: WordLookup[] };
-
 /** Numerals come last, under "#". */
 export function groupWordsByLetter(words: Word[]): BrowseSection[] {
   const sections = Array.from(indexGroupsBy(words, getInitial), ([letter, letterWords]) => ({

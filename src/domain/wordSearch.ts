@@ -2,6 +2,7 @@ import { compact } from "es-toolkit/array/compact";
 import { uniq } from "es-toolkit/array/uniq";
 import { uniqBy } from "es-toolkit/array/uniqBy";
 
+import { indexGroupsBy } from "./collections";
 import { getSenses, type Word } from "./content";
 import type { WordLookup } from "./wordLookup";
 
@@ -17,13 +18,14 @@ export type WordSearch = (query: string) => WordLookup[];
 
 export function createWordSearch(words: Word[]): WordSearch {
   const spellings = [...words.flatMap(getHeadwordTerms), ...words.flatMap(getFormTerms)];
+  const spellingsByInitial = indexGroupsBy(spellings, ({ text }) => text.charAt(0));
   const phrases = spellings.filter(({ text }) => /[ -]/.test(text));
   const joinedSpellings = spellings.map((term) => ({ ...term, text: removeSeparators(term.text) }));
   const meanings = words.flatMap(getMeaningTerms);
 
   function searchEnglish(query: string): SearchTerm[] {
     const matches = [
-      ...matchPrefix(spellings, query),
+      ...matchPrefix(spellingsByInitial.get(query.charAt(0)) ?? [], query),
       ...phrases.filter(({ text }) => text.includes(` ${query}`) || text.includes(`-${query}`)),
     ];
     if (matches.length > 0) return matches;

@@ -4,8 +4,8 @@ import { useEffect, useState } from "react";
 const DELAY_MS = 20;
 
 /**
- * `useDeferredValue` for the data of a FlashList. The list changes its layout while it renders, so
- * its render must not be one that React can discard.
+ * Follows `value` a frame later. Unlike `useDeferredValue`, it never causes a render that React can
+ * discard, which FlashList does not support: it changes its layout while it renders.
  */
 export function useDelayedValue<Value>(value: Value, initialValue: Value): Value {
   const [delayedValue, setDelayedValue] = useState(initialValue);

@@ -8,21 +8,23 @@ import { SegmentedControl } from "@/src/components/ui/SegmentedControl";
 import { WordPopup } from "@/src/components/word-popup/WordPopup";
 import type { WordLookup } from "@/src/domain/wordLookup";
 import { useDictionary } from "@/src/hooks/useDictionary";
+import { useNewWordIds } from "@/src/hooks/useNewWords";
 import { spacing } from "@/src/theme/metrics";
 
-import { DictionaryList } from "./DictionaryList";
+import { BrowseList } from "./BrowseList";
 import { SearchField } from "./SearchField";
+import { SearchResults } from "./SearchResults";
 
 const BROWSE_MODES = ["letter", "unit"] as const;
 
 export function DictionaryScreen() {
   const { t } = useTranslation();
   const dictionary = useDictionary();
+  const newWordIds = useNewWordIds();
   const [query, setQuery] = useState("");
   const [browseMode, setBrowseMode] = useState<(typeof BROWSE_MODES)[number]>("letter");
   const [lookup, setLookup] = useState<WordLookup | null>(null);
   const isSearching = query.trim() !== "";
-  const searchResults = isSearching ? dictionary.searchWords(query) : null;
   const browseSections =
     browseMode === "letter" ? dictionary.getLetterSections() : dictionary.getUnitSections();
 
@@ -50,11 +52,19 @@ export function DictionaryScreen() {
         </View>
         <SearchField query={query} onChangeQuery={setQuery} />
       </View>
-      <DictionaryList
-        browseSections={browseSections}
-        searchResults={searchResults}
-        onOpen={openLookup}
-      />
+      <View style={styles.lists}>
+        {/* Stays mounted under the results, so that clearing the search returns to its position. */}
+        <View collapsable={false} aria-hidden={isSearching} style={styles.lists}>
+          <BrowseList sections={browseSections} newWordIds={newWordIds} onOpen={openLookup} />
+        </View>
+        {isSearching && (
+          <SearchResults
+            lookups={dictionary.searchWords(query)}
+            newWordIds={newWordIds}
+            onOpen={openLookup}
+          />
+        )}
+      </View>
       {lookup && <WordPopup lookup={lookup} onClose={() => setLookup(null)} />}
     </Screen>
   );
@@ -67,5 +77,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  lists: { flex: 1 },
   browseModes: { flexShrink: 1, paddingTop: spacing.xs },
 });

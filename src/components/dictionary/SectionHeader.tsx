@@ -2,12 +2,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/src/components/ui/Text";
-import type { DictionarySection } from "@/src/domain/dictionarySections";
+import type { BrowseSection } from "@/src/domain/dictionarySections";
 import { useBook } from "@/src/hooks/useBook";
 import { spacing } from "@/src/theme/metrics";
 import { useUnitColors } from "@/src/theme/useTheme";
 
-type Props = { section: DictionarySection };
+type Props = { section: BrowseSection };
 
 export function SectionHeader({ section }: Props) {
   return (
@@ -18,14 +18,7 @@ export function SectionHeader({ section }: Props) {
 }
 
 function SectionTitle({ section }: Props) {
-  const { t } = useTranslation();
   switch (section.kind) {
-    case "results":
-      return (
-        <Text aria-live="polite" variant="caption" isSecondary>
-          {t("dictionary.resultCount", { count: section.lookups.length })}
-        </Text>
-      );
     case "letter":
       return (
         <Text role="heading" variant="heading" isSecondary>
@@ -41,7 +34,7 @@ function SectionTitle({ section }: Props) {
 function UnitSectionTitle({
   section,
 }: {
-  section: Extract<DictionarySection, { unitNumber: number }>;
+  section: Extract<BrowseSection, { unitNumber: number }>;
 }) {
   const { t } = useTranslation();
   const unit = useBook().getUnit(section.unitNumber);

@@ -1,6 +1,6 @@
 // Without these measurements the list has no viewport, and renders every word of the book.
 
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { renderApp } from "@/src/testFixtures/renderApp";
 
@@ -40,6 +40,17 @@ test("opens a result at the form that matched", async () => {
   await user.press(await screen.findByRole("button", { name: /^go \/.*past tense went$/ }));
 
   expect(screen.getByRole("heading", { name: "Other forms" })).toBeOnTheScreen();
+});
+
+test("lists no result of the previous query", async () => {
+  const { enterQuery } = await openDictionary();
+  await enterQuery("s");
+  await act(() => jest.advanceTimersByTime(100));
+
+  await enterQuery("p");
+  await act(() => jest.advanceTimersByTime(100));
+
+  expect(screen.queryByRole("button", { name: /^Pronounce s/ })).not.toBeOnTheScreen();
 });
 
 test.each(["%", "("])("shows the no-match message for %s", async (query) => {
