@@ -24,6 +24,8 @@ import { ProgressOverview } from "./ProgressOverview";
 import { WordProgressRow } from "./WordProgressRow";
 
 const LIST_NAMES = ["lessons", "newWords"] as const;
+/** The rows that a phone shows under the overview. The others follow a frame later. */
+const FIRST_ROW_COUNT = 2;
 
 type Item = Lesson | NewWord;
 
@@ -38,9 +40,8 @@ export function ProgressScreen() {
 
   const isReady = data !== undefined;
   const selectedItems = listName === "lessons" ? lessons : sortBy(newWords ?? [], ["mastery"]);
-  // The overview fills a phone's screen, so its first frame does not wait for the rows.
-  const areRowsReady = useDelayedValue(isReady, false);
-  const items: Item[] = areRowsReady ? selectedItems : [];
+  const rowCount = useDelayedValue(Infinity, FIRST_ROW_COUNT);
+  const items: Item[] = isReady ? selectedItems.slice(0, rowCount) : [];
 
   const header = (
     <View style={screenStyles.column}>
