@@ -54,7 +54,7 @@ export function DictionaryScreen() {
       </View>
       <View style={styles.lists}>
         {/* Stays mounted under the results, so that clearing the search returns to its position. */}
-        <View collapsable={false} aria-hidden={isSearching} style={styles.lists}>
+        <View collapsable={false} aria-hidden={isSearching} style={styles.browseList}>
           <BrowseList sections={browseSections} newWordIds={newWordIds} onOpen={openLookup} />
         </View>
         {isSearching && (
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  lists: { flex: 1 },
+  lists: { flex: 1, marginTop: spacing.xxs },
+  browseList: { flex: 1 },
   browseModes: { flexShrink: 1, paddingTop: spacing.xs },
 });

@@ -21,7 +21,7 @@ export const zh: Translation<typeof en> = {
   searchPlaceholder: "输入英文或中文",
   clearSearch: "清空搜索",
   resultCount: "找到 {{count}} 个词",
-  noMatchTitle: "本书词表里没有这个词。",
+  noMatchTitle: "本书里没有这个词。",
   noMatchMessage: "检查拼写，或只输入前几个字母。",
   browseBy: "浏览方式",
   browseModes: { letter: "A–Z", unit: "按单元" },
