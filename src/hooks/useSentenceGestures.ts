@@ -10,7 +10,7 @@ import type { WordToken } from "@/src/domain/content";
 
 export const LONG_PRESS_DURATION_MS = 1000;
 /** Nearly every tap has ended by then. */
-const HOLD_DURATION_MS = 400;
+const HOLD_DURATION_MS = 300;
 /** A finger that travels further than this is scrolling. */
 const MAX_TRAVEL_DISTANCE = 12;
 

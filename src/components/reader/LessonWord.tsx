@@ -50,8 +50,9 @@ function HoldIndicator() {
 
 const fillAnimation = {
   // The first native frame is drawn before the animation starts.
-  width: "0%",
-  animationName: { from: { width: "0%" }, to: { width: "100%" } },
+  transform: [{ scaleX: 0 }],
+  transformOrigin: "left",
+  animationName: { from: { transform: [{ scaleX: 0 }] }, to: { transform: [{ scaleX: 1 }] } },
   animationDelay: HOLD_INDICATOR_DELAY_MS,
   animationDuration: LONG_PRESS_DURATION_MS - HOLD_INDICATOR_DELAY_MS,
   animationTimingFunction: "linear",
